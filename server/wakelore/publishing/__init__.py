@@ -1,0 +1,1 @@
+"""The publishing pipeline: read, validate, generate questions, publish a version."""

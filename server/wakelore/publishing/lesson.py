@@ -1,0 +1,80 @@
+"""The values that pass between the pipeline's stages."""
+
+import re
+from dataclasses import dataclass
+
+from wakelore.enums import Difficulty, QuestionKind, TopicField
+from wakelore.languages import SUBJECT_LANGUAGES, SubjectLanguage
+
+SLUG_PATTERN = r"[a-z0-9]+(-[a-z0-9]+)*"
+MAX_SLUG_LENGTH = 48
+MAX_TITLE_LENGTH = 40
+
+
+def is_valid_slug(value: str) -> bool:
+    return len(value) <= MAX_SLUG_LENGTH and re.fullmatch(SLUG_PATTERN, value) is not None
+
+
+@dataclass(frozen=True)
+class TopicEdition:
+    """One topic in one lesson language: what a lesson file belongs to."""
+
+    topic_id: str
+    field: TopicField
+    title: str
+    subject_lang: str
+    explain_lang: str
+
+    @property
+    def subject_language(self) -> SubjectLanguage:
+        return SUBJECT_LANGUAGES[self.subject_lang]
+
+
+@dataclass(frozen=True, slots=True)
+class Lesson:
+    """One row of a lesson file. An unused cell is an empty string or an empty tuple."""
+
+    id: str
+    difficulty: Difficulty
+    term: str
+    meaning: str
+    example: str
+    example_sentence: str
+    example_translation: str
+    precise_sense: str
+    note: str
+    distractors: tuple[str, ...]
+    accepted_answers: tuple[str, ...]
+
+
+@dataclass(frozen=True, slots=True)
+class Question:
+    kind: QuestionKind
+    prompt: str
+    answer: str
+    hint: str | None = None
+    options: tuple[str, ...] = ()
+    accepted_answers: tuple[str, ...] = ()
+    tokens: tuple[str, ...] = ()
+
+
+@dataclass(frozen=True, slots=True)
+class Problem:
+    """A validation error. row_number is the row that a spreadsheet shows, starting at 1."""
+
+    message: str
+    row_number: int | None = None
+    column: str | None = None
+
+    def __str__(self) -> str:
+        row = f"row {self.row_number}: " if self.row_number else ""
+        column = f"{self.column}: " if self.column else ""
+        return f"{row}{column}{self.message}"
+
+
+class InvalidFileError(Exception):
+    """A source file has one or more problems."""
+
+    def __init__(self, *problems: Problem) -> None:
+        super().__init__(*problems)
+        self.problems = problems

@@ -1,0 +1,95 @@
+"""Finds the header in a grid of cells and maps the rows below it to the lesson columns."""
+
+import re
+import unicodedata
+from collections.abc import Iterable, Iterator, Sequence
+from dataclasses import dataclass
+from itertools import islice
+
+from wakelore.publishing.columns import COLUMN_NAMES, COLUMNS
+from wakelore.publishing.lesson import InvalidFileError, Problem
+
+MAX_ROW_COUNT = 10_000
+HEADER_SEARCH_ROW_COUNT = 20
+
+_COLUMN_NAMES_BY_KEY = {name.lower(): name for name in COLUMN_NAMES}
+
+
+@dataclass(frozen=True, slots=True)
+class Row:
+    number: int
+    cells: dict[str, str]
+
+
+def is_header(values: Sequence[str]) -> bool:
+    return sum(_get_column_name(value) is not None for value in values) >= 3
+
+
+def extract_rows(grid: Iterable[Sequence[str]]) -> list[Row]:
+    """Return the non-empty rows below the header, with an entry for every lesson column."""
+    numbered_rows = enumerate(grid, start=1)
+    header = _read_header(numbered_rows)
+    rows: list[Row] = []
+    problems: list[Problem] = []
+    for number, values in numbered_rows:
+        if not any(value.strip() for value in values):
+            continue
+        if len(rows) == MAX_ROW_COUNT:
+            raise InvalidFileError(
+                Problem(f"The file has more than {MAX_ROW_COUNT:,} rows. Split the topic in two.")
+            )
+        cells = dict.fromkeys(COLUMN_NAMES, "")
+        cells.update((header[i], _clean_cell(v)) for i, v in enumerate(values) if i in header)
+        rows.append(Row(number, cells))
+        if extra := next((v for i, v in enumerate(values) if i not in header and v.strip()), None):
+            message = (
+                f"“{extra[:40]}” is in a column without a header. "
+                "Remove it, or put quotes around the cell that contains the separator."
+            )
+            problems.append(Problem(message, number))
+    if problems:
+        raise InvalidFileError(*problems)
+    return rows
+
+
+def _read_header(numbered_rows: Iterator[tuple[int, Sequence[str]]]) -> dict[int, str]:
+    """Consume numbered_rows up to the header and return the column names by index."""
+    for number, values in islice(numbered_rows, HEADER_SEARCH_ROW_COUNT):
+        if is_header(values):
+            return _parse_header(number, values)
+    raise InvalidFileError(
+        Problem(
+            f"There is no header in the first {HEADER_SEARCH_ROW_COUNT} rows. "
+            f"It names the columns {', '.join(COLUMN_NAMES)}."
+        )
+    )
+
+
+def _parse_header(row_number: int, values: Sequence[str]) -> dict[int, str]:
+    header: dict[int, str] = {}
+    problems: list[Problem] = []
+    for index, value in enumerate(values):
+        name = _get_column_name(value)
+        if name in header.values():
+            problems.append(Problem("The header has this column twice.", row_number, name))
+        elif name:
+            header[index] = name
+        elif value.strip():
+            message = f"“{value.strip()[:40]}” is not a lesson column. Rename or remove it."
+            problems.append(Problem(message, row_number))
+    problems += [
+        Problem("The header lacks this column.", row_number, column.name)
+        for column in COLUMNS
+        if column.is_required and column.name not in header.values()
+    ]
+    if problems:
+        raise InvalidFileError(*problems)
+    return header
+
+
+def _get_column_name(value: str) -> str | None:
+    return _COLUMN_NAMES_BY_KEY.get(re.sub(r"[\s_-]", "", value).lower())
+
+
+def _clean_cell(value: str) -> str:
+    return unicodedata.normalize("NFC", re.sub(r"\r\n?", "\n", value)).strip()
