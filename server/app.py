@@ -1,6 +1,8 @@
-from flask import Flask
+"""The entry point that the flask command finds. It requires no environment variable."""
 
-from wakelore.cli.content import content_cli
+import os
 
-app = Flask(__name__)
-app.cli.add_command(content_cli)
+from wakelore.application import create_app
+from wakelore.config import read_config
+
+app = create_app(read_config(os.environ))

@@ -1,7 +1,9 @@
 """The values that pass between the pipeline's stages."""
 
 import re
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from typing import Protocol
 
 from wakelore.enums import Difficulty, QuestionKind, TopicField
 from wakelore.languages import SUBJECT_LANGUAGES, SubjectLanguage
@@ -30,6 +32,25 @@ class TopicEdition:
         return SUBJECT_LANGUAGES[self.subject_lang]
 
 
+class TopicMetadata(Protocol):
+    """What a stored topic and a topic directory have in common."""
+
+    @property
+    def id(self) -> str: ...
+    @property
+    def field(self) -> TopicField: ...
+    @property
+    def subject_lang(self) -> str | None: ...
+    @property
+    def titles(self) -> Mapping[str, str]: ...
+
+
+def create_edition(topic: TopicMetadata, explain_lang: str) -> TopicEdition:
+    subject_lang = topic.subject_lang or explain_lang
+    title = topic.titles[explain_lang]
+    return TopicEdition(topic.id, topic.field, title, subject_lang, explain_lang)
+
+
 @dataclass(frozen=True, slots=True)
 class Lesson:
     """One row of a lesson file. An unused cell is an empty string or an empty tuple."""
@@ -45,6 +66,12 @@ class Lesson:
     note: str
     distractors: tuple[str, ...]
     accepted_answers: tuple[str, ...]
+
+
+def group_by_level(lessons: Sequence[Lesson]) -> dict[Difficulty, list[Lesson]]:
+    return {
+        level: [lesson for lesson in lessons if lesson.difficulty is level] for level in Difficulty
+    }
 
 
 @dataclass(frozen=True, slots=True)

@@ -95,7 +95,9 @@ def _find_gap_span(sentence: str, answers: tuple[str, ...]) -> tuple[int, int] |
     """Locate the term in sentence, else the longest accepted variant, ignoring case."""
     term, *variants = answers
     for answer in [term, *sorted(variants, key=len, reverse=True)]:
-        for index in find_whole_word(_fold_preserving_indexes(sentence), _fold_preserving_indexes(answer)):
+        for index in find_whole_word(
+            _fold_preserving_indexes(sentence), _fold_preserving_indexes(answer)
+        ):
             return index, index + len(answer)
     return None
 

@@ -13,7 +13,7 @@ from wakelore.publishing.lesson import (
     MAX_TITLE_LENGTH,
     InvalidFileError,
     Lesson,
-    TopicEdition,
+    create_edition,
     is_valid_slug,
 )
 from wakelore.publishing.table import extract_rows
@@ -51,11 +51,6 @@ class TopicSource:
     def id(self) -> str:
         return self.directory.name
 
-    def get_edition(self, explain_lang: str) -> TopicEdition:
-        subject_lang = self.subject_lang or explain_lang
-        title = self.titles[explain_lang]
-        return TopicEdition(self.id, self.field, title, subject_lang, explain_lang)
-
     def get_lesson_path(self, explain_lang: str) -> Path:
         return self.directory / f"{explain_lang}.csv"
 
@@ -91,7 +86,7 @@ def load_lessons(source: TopicSource) -> dict[str, list[Lesson]]:
         path = source.get_lesson_path(language)
         try:
             rows = extract_rows(read_csv_grid(path.read_bytes()))
-            lessons_by_language[language] = validate_rows(rows, source.get_edition(language))
+            lessons_by_language[language] = validate_rows(rows, create_edition(source, language))
         except FileNotFoundError:
             messages.append(f"{path}: the file is missing, but titles lists {language}")
         except InvalidFileError as error:

@@ -3,10 +3,18 @@
 import re
 import unicodedata
 from collections.abc import Iterable, Iterator, Mapping
+from itertools import chain
 
 from wakelore.enums import Difficulty, TopicField
 from wakelore.publishing.columns import COLUMNS, Column, convert_to_lesson, split_list
-from wakelore.publishing.lesson import SLUG_PATTERN, InvalidFileError, Lesson, Problem, TopicEdition
+from wakelore.publishing.lesson import (
+    SLUG_PATTERN,
+    InvalidFileError,
+    Lesson,
+    Problem,
+    TopicEdition,
+    group_by_level,
+)
 from wakelore.publishing.questions import list_accepted_answers
 from wakelore.publishing.table import Row
 from wakelore.publishing.text import find_contained_answer, fold_text, split_romanized
@@ -36,15 +44,15 @@ def validate_rows(rows: Iterable[Row], edition: TopicEdition) -> list[Lesson]:
             errors.append(("difficulty", f"“{value}” is not a level. Use easy, normal or hard."))
         problems += [Problem(message, row.number, column) for column, message in errors]
 
-    levels = {lesson.difficulty for lesson in lessons}
+    lessons_by_level = group_by_level(lessons)
     problems += [
         Problem(f"There is no {level} lesson. A file needs all three levels.", column="difficulty")
-        for level in Difficulty
-        if level not in levels
+        for level, level_lessons in lessons_by_level.items()
+        if not level_lessons
     ]
     if problems:
         raise InvalidFileError(*problems)
-    return [lesson for level in Difficulty for lesson in lessons if lesson.difficulty is level]
+    return list(chain.from_iterable(lessons_by_level.values()))
 
 
 def _check_duplicates(

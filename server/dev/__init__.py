@@ -1,0 +1,1 @@
+"""Development tooling. Production imports nothing from this package."""

@@ -1,0 +1,1 @@
+"""The sleep sounds: validation and storage."""
