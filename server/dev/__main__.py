@@ -8,6 +8,7 @@ from sqlalchemy.exc import DBAPIError
 from dev.database import create_database_if_missing
 from wakelore.application import create_app
 from wakelore.cli.content import process_topics, seed_and_report
+from wakelore.cli.sounds import seed_and_report_sounds
 from wakelore.config import read_config
 
 database_url = os.environ.get("DATABASE_URL", "postgresql:///wakelore_dev")
@@ -19,4 +20,5 @@ app = create_app(read_config({**os.environ, "DATABASE_URL": database_url}))
 with app.app_context():
     upgrade()
     process_topics([], seed_and_report)
+    seed_and_report_sounds()
 app.run(port=int(os.environ.get("PORT", "8000")))

@@ -6,6 +6,7 @@ from flask import Flask
 
 from wakelore.api import register_api
 from wakelore.cli.content import content_cli
+from wakelore.cli.sounds import sounds_cli
 from wakelore.config import Config
 from wakelore.errors import register_error_handlers
 from wakelore.extensions import db, migrate
@@ -22,4 +23,5 @@ def create_app(config: Config) -> Flask:
     # After register_api, because flask-smorest installs a handler for every HTTPException.
     register_error_handlers(app)
     app.cli.add_command(content_cli)
+    app.cli.add_command(sounds_cli)
     return app

@@ -1,0 +1,1 @@
+"""Seeded generators of the ring sounds and the sleep sounds."""
