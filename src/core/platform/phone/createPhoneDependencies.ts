@@ -1,0 +1,43 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Platform } from "react-native";
+import Config from "react-native-config";
+
+import type { AppDependencies } from "../dependencies";
+import { createAndroidAdapters } from "./android/createAndroidAdapters";
+import { audioPlayer } from "./audioPlayer";
+import { createCrashReporter } from "./crashReporter";
+import { fileStore } from "./fileStore";
+import { createIosAdapters } from "./ios/createIosAdapters";
+import { networkMonitor } from "./networkMonitor";
+import androidModule from "./specs/NativeAlarmSupportAndroid";
+import iosModule from "./specs/NativeAlarmSupportIOS";
+import { createSqlDriver } from "./sqlDriver";
+import { createSystemEvents, type SystemEvents } from "./systemEvents";
+import { unavailableBilling } from "./unavailableBilling";
+
+function createOsAdapters(events: SystemEvents) {
+  if (androidModule) {
+    return createAndroidAdapters(androidModule, events);
+  }
+  if (iosModule) {
+    return createIosAdapters(iosModule, events);
+  }
+  throw new Error(`The AlarmSupport module is not linked on ${Platform.OS}.`);
+}
+
+/** Call once, when the bundle loads: it registers the background handlers. */
+export function createPhoneDependencies(): AppDependencies {
+  const crashReporter = createCrashReporter();
+  return {
+    ...createOsAdapters(createSystemEvents(crashReporter)),
+    // The native release builds fail unless this is an HTTPS URL.
+    apiBaseUrl: Config.API_BASE_URL ?? "",
+    audioPlayer,
+    billing: unavailableBilling,
+    crashReporter,
+    fileStore,
+    keyValueStore: AsyncStorage,
+    networkMonitor,
+    sqlDriver: createSqlDriver(),
+  };
+}
