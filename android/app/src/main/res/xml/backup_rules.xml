@@ -1,0 +1,8 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Android 11 and earlier. Keep equal to data_extraction_rules.xml. -->
+<full-backup-content>
+    <include domain="database" path="wakelore.db" />
+    <include domain="database" path="wakelore.db-wal" />
+    <include domain="database" path="AsyncStorage" />
+    <include domain="database" path="AsyncStorage-wal" />
+</full-backup-content>
