@@ -27,6 +27,10 @@ class TopicField(StrEnum):
     GEOGRAPHY = "geography"
 
 
+# In the other fields a topic's terms are in the lesson language.
+FIELDS_WITH_SUBJECT_LANG = (TopicField.LANGUAGES, TopicField.CODE)
+
+
 class SoundId(StrEnum):
     RAIN = "rain"
     FOREST = "forest"

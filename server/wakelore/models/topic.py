@@ -26,6 +26,11 @@ class Topic(Base):
         """The title in the console's language, if the topic has one."""
         return self.titles.get("en") or self.id.replace("-", " ").capitalize()
 
+    @property
+    def taught_language(self) -> str | None:
+        """A language topic's subject, which cannot also be its lesson language."""
+        return self.subject_lang if self.field is TopicField.LANGUAGES else None
+
 
 class TopicVersion(Base):
     __tablename__ = "topic_versions"

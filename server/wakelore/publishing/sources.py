@@ -6,7 +6,7 @@ from pathlib import Path
 
 from marshmallow import Schema, ValidationError, fields, validate
 
-from wakelore.enums import TopicField
+from wakelore.enums import FIELDS_WITH_SUBJECT_LANG, TopicField
 from wakelore.languages import LESSON_LANGUAGES, SUBJECT_LANGUAGES
 from wakelore.publishing.csv_format import read_csv_grid
 from wakelore.publishing.lesson import (
@@ -68,7 +68,7 @@ def load_topic_source(directory: Path) -> TopicSource:
     except (OSError, ValueError, ValidationError) as error:
         raise InvalidSourceError(f"{manifest_path}: {error}") from error
     source = TopicSource(directory, **manifest)
-    if source.field in (TopicField.LANGUAGES, TopicField.CODE) and not source.subject_lang:
+    if source.field in FIELDS_WITH_SUBJECT_LANG and not source.subject_lang:
         raise InvalidSourceError(f"{manifest_path}: field {source.field} requires subjectLang")
     if source.field is TopicField.LANGUAGES and source.subject_lang in source.titles:
         raise InvalidSourceError(f"{manifest_path}: titles includes the topic's own subjectLang")

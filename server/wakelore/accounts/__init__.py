@@ -1,0 +1,1 @@
+"""Staff accounts: passwords, single-use links and the mail that carries them."""

@@ -1,0 +1,16 @@
+// Refuses an oversized file before its upload starts. The server applies the same limit.
+for (const input of document.querySelectorAll("input[data-max-byte-size]")) {
+  input.addEventListener("change", () => {
+    const isTooLarge = input.files[0]?.size > Number(input.dataset.maxByteSize);
+    input.setCustomValidity(isTooLarge ? input.dataset.sizeMessage : "");
+    input.reportValidity();
+  });
+}
+
+for (const form of document.querySelectorAll("form[data-confirmation]")) {
+  form.addEventListener("submit", (event) => {
+    if (!window.confirm(form.dataset.confirmation)) {
+      event.preventDefault();
+    }
+  });
+}

@@ -1,0 +1,98 @@
+"""The topic list, a topic's page with its upload form, and the forms that create and rename."""
+
+from flask import Blueprint, flash, redirect, render_template, url_for
+from flask.typing import ResponseReturnValue
+from flask_login import current_user
+from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
+
+from wakelore.console.forms import ImportForm, TitlesForm, TopicForm
+from wakelore.console.pagination import select_page
+from wakelore.enums import TopicField
+from wakelore.extensions import db
+from wakelore.imports.workflow import start_import
+from wakelore.languages import LESSON_LANGUAGES
+from wakelore.models import LessonImport, Topic, TopicVersion
+from wakelore.publishing.versions import count_published_items, lock_topic, publish_version
+
+RECENT_IMPORT_COUNT = 5
+
+blueprint = Blueprint("topics", __name__)
+
+
+@blueprint.get("/")
+def list_topics() -> ResponseReturnValue:
+    topics = sorted(
+        db.session.scalars(select(Topic)),
+        key=lambda topic: (list(TopicField).index(topic.field), topic.display_title),
+    )
+    return render_template("topics/list.html", topics=topics, counts=count_published_items())
+
+
+@blueprint.route("/new-topic", methods=["GET", "POST"])
+def create_topic() -> ResponseReturnValue:
+    form = TopicForm()
+    if form.validate_on_submit():
+        topic = Topic(
+            id=form.topic_id.data,
+            field=TopicField(form.field.data),
+            subject_lang=form.subject_lang.data or None,
+            titles=form.get_titles(),
+        )
+        if form.check_titles(required=[], forbidden=topic.taught_language):
+            try:
+                db.session.add(topic)
+                db.session.commit()
+            except IntegrityError:
+                db.session.rollback()
+                form.topic_id.errors = ["Another topic has this id."]
+            else:
+                flash("The topic is created. It appears in the app once you publish lessons.")
+                return redirect(url_for(".show_topic", topic_id=topic.id))
+    return render_template("topics/new.html", form=form)
+
+
+@blueprint.route("/topics/<slug:topic_id>", methods=["GET", "POST"])
+def show_topic(topic_id: str) -> ResponseReturnValue:
+    topic = db.get_or_404(Topic, topic_id)
+    languages = {code: item for code, item in LESSON_LANGUAGES.items() if code in topic.titles}
+    form = ImportForm()
+    form.explain_lang.choices = [(code, language.name) for code, language in languages.items()]
+    if form.validate_on_submit():
+        started = start_import(topic, form.explain_lang.data, form.file.data, current_user.email)
+        return redirect(url_for("console.imports.show_import", import_id=started.id))
+    versions = db.session.scalars(
+        select(TopicVersion).filter_by(topic_id=topic.id).order_by(TopicVersion.version.desc())
+    ).all()
+    imports = db.session.scalars(
+        select(LessonImport)
+        .filter_by(topic_id=topic.id)
+        .order_by(LessonImport.created_at.desc())
+        .limit(RECENT_IMPORT_COUNT)
+    ).all()
+    return render_template(
+        "topics/show.html",
+        topic=topic,
+        languages=languages,
+        counts=count_published_items().get(topic.id, {}),
+        versions=select_page(versions, page_size=10),
+        imports=imports,
+        form=form,
+    )
+
+
+@blueprint.route("/topics/<slug:topic_id>/titles", methods=["GET", "POST"])
+def edit_titles(topic_id: str) -> ResponseReturnValue:
+    topic = db.get_or_404(Topic, topic_id)
+    form = TitlesForm(data={f"title_{code}": title for code, title in topic.titles.items()})
+    if form.validate_on_submit():
+        topic = lock_topic(topic_id)
+        # A title cannot be removed, because lessons and imports in its language may exist.
+        if form.check_titles(required=list(topic.titles), forbidden=topic.taught_language):
+            topic.titles = form.get_titles()
+            email = current_user.email
+            publish_version(topic, {}, description="Changed the titles", published_by=email)
+            db.session.commit()
+            flash("The titles are saved.")
+            return redirect(url_for(".show_topic", topic_id=topic.id))
+    return render_template("topics/titles.html", topic=topic, form=form)

@@ -1,0 +1,48 @@
+from contextlib import suppress
+from dataclasses import asdict
+from pathlib import Path
+from uuid import UUID
+
+from celery import shared_task
+
+from wakelore.extensions import db, lesson_uploads
+from wakelore.imports.progress import ProgressReporter, SupersededAttemptError
+from wakelore.models import ImportState
+from wakelore.publishing.columns import convert_to_cells
+from wakelore.publishing.csv_format import read_csv_grid
+from wakelore.publishing.lesson import InvalidFileError, create_edition
+from wakelore.publishing.table import extract_rows
+from wakelore.publishing.validation import validate_rows
+from wakelore.publishing.xlsx_format import read_xlsx_grid
+
+GRID_READERS = {".csv": read_csv_grid, ".xlsx": read_xlsx_grid}
+
+
+@shared_task
+def check_import(import_id: str, attempt: int) -> None:
+    """Store the uploaded file's lessons or its problems. Never publishes."""
+    reporter = ProgressReporter(UUID(import_id), attempt)
+    with suppress(SupersededAttemptError):
+        try:
+            _check_file(reporter)
+        except Exception:
+            db.session.rollback()
+            reporter.report(state=ImportState.INTERRUPTED)
+            raise
+
+
+def _check_file(reporter: ProgressReporter) -> None:
+    lesson_import = reporter.report(state=ImportState.RUNNING)
+    edition = create_edition(lesson_import.topic, lesson_import.explain_lang)
+    path = Path(lesson_uploads.path(lesson_import.stored_file_name))
+    try:
+        grid = GRID_READERS[path.suffix](path.read_bytes())
+        rows = extract_rows(reporter.track(grid, "row_count"))
+        reporter.report(row_count=len(rows))
+        lessons = validate_rows(reporter.track(rows, "checked_row_count"), edition)
+    except InvalidFileError as error:
+        reporter.report(state=ImportState.INVALID, problems=list(map(asdict, error.problems)))
+    else:
+        cells = list(map(convert_to_cells, lessons))
+        reporter.report(state=ImportState.READY, checked_row_count=len(rows), rows=cells)
+    path.unlink()

@@ -1,0 +1,83 @@
+"""Reads lesson files that are saved as XLSX workbooks."""
+
+import io
+import zipfile
+import zlib
+from collections.abc import Iterator
+from contextlib import closing
+from itertools import islice
+from typing import Any
+from xml.etree.ElementTree import ParseError
+
+from openpyxl import Workbook, load_workbook
+
+from wakelore.publishing.lesson import InvalidFileError, Problem
+from wakelore.publishing.table import HEADER_SEARCH_ROW_COUNT, is_header
+
+MAX_UNCOMPRESSED_BYTE_SIZE = 50_000_000
+
+# openpyxl has no exception type of its own for a damaged workbook.
+_READ_ERRORS = (zipfile.BadZipFile, zlib.error, ParseError, LookupError, OSError, ValueError)
+# The number formats in which a spreadsheet displays a number as its plain digits.
+_PLAIN_NUMBER_FORMATS = ("General", "@", "0")
+_CONVERTED_TYPES = {
+    "b": "a true or false value",
+    "d": "a date or time",
+    "e": "a formula error",
+    "n": "a formatted number",
+}
+
+
+def read_xlsx_grid(content: bytes) -> Iterator[list[str]]:
+    problems: list[Problem] = []
+    try:
+        _check_uncompressed_size(content)
+        with closing(load_workbook(io.BytesIO(content), read_only=True, data_only=True)) as book:
+            is_below_header = False
+            for cells in _find_lesson_sheet(book).iter_rows():
+                values = ["" if cell.value is None else str(cell.value) for cell in cells]
+                if is_below_header:
+                    problems += [_describe_conversion(c) for c in cells if _is_converted(c)]
+                is_below_header = is_below_header or is_header(values)
+                yield values
+    except _READ_ERRORS as error:
+        message = "The file is not a readable XLSX workbook. Save it again, without a password."
+        raise InvalidFileError(Problem(message)) from error
+    if problems:
+        raise InvalidFileError(*problems)
+
+
+def _check_uncompressed_size(content: bytes) -> None:
+    with zipfile.ZipFile(io.BytesIO(content)) as archive:
+        byte_size = sum(member.file_size for member in archive.infolist())
+    if byte_size > MAX_UNCOMPRESSED_BYTE_SIZE:
+        message = "The workbook unpacks to more than 50 MB. Copy the lessons into a new one."
+        raise InvalidFileError(Problem(message))
+
+
+def _find_lesson_sheet(book: Workbook) -> Any:
+    sheets = [sheet for sheet in book.worksheets if _has_header(sheet)]
+    if len(sheets) > 1:
+        titles = ", ".join(f"“{sheet.title}”" for sheet in sheets)
+        raise InvalidFileError(Problem(f"Several sheets have lessons ({titles}). Keep only one."))
+    return (sheets or book.worksheets)[0]
+
+
+def _has_header(sheet: Any) -> bool:
+    # Some programs record a wrong sheet size, which read-only mode would otherwise trust.
+    sheet.reset_dimensions()
+    rows = islice(sheet.iter_rows(values_only=True), HEADER_SEARCH_ROW_COUNT)
+    return any(is_header([str(value) for value in values]) for values in rows)
+
+
+def _is_converted(cell: Any) -> bool:
+    """Whether the stored value can differ from the text that the author typed."""
+    if cell.value is None or cell.data_type not in _CONVERTED_TYPES:
+        return False
+    return cell.data_type != "n" or cell.number_format not in _PLAIN_NUMBER_FORMATS
+
+
+def _describe_conversion(cell: Any) -> Problem:
+    kind = _CONVERTED_TYPES[cell.data_type]
+    message = f"The spreadsheet stored this cell as {kind}. Format it as text and type it again."
+    return Problem(message, cell.row, cell.column_letter)
