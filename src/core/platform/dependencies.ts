@@ -7,8 +7,8 @@ export type Unsubscribe = () => void;
 
 export interface Clock {
   getNowMs(): number;
-  /** From the OS's current zone, positive east of UTC. Date caches its zone. */
-  getUtcOffsetMinutes(instantMs: number): number;
+  /** From the OS's current zone, positive east of UTC. Callers pass it on unbound. */
+  getUtcOffsetMinutes: (instantMs: number) => number;
   /** A one-shot timer that also fires in the background. Returns its cancel function. */
   startTimer(delayMs: number, callback: () => unknown): Unsubscribe;
 }

@@ -1,0 +1,24 @@
+import type { ZodMiniType } from "zod/mini";
+
+import type { AppContext } from "./appContext";
+import { runReported } from "./runReported";
+
+/** Returns undefined if the value is missing, unreadable or does not match the schema. */
+export function readStoredValue<Value>(
+  context: AppContext,
+  key: string,
+  schema: ZodMiniType<Value>,
+): Promise<Value | undefined> {
+  return runReported(context, `read ${key}`, async () => {
+    const json = await context.keyValueStore.getItem(key);
+    return json === null ? undefined : schema.parse(JSON.parse(json));
+  });
+}
+
+export function writeStoredValue(
+  { keyValueStore }: AppContext,
+  key: string,
+  value: unknown,
+): Promise<void> {
+  return keyValueStore.setItem(key, JSON.stringify(value));
+}
