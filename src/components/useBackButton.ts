@@ -1,0 +1,20 @@
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler } from "react-native";
+
+/** Takes over Android's back button while the component is mounted and isEnabled. */
+export function useBackButton(onPress: () => void, isEnabled = true): void {
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (!isEnabled) {
+      return;
+    }
+    const subscription = BackHandler.addEventListener(
+      "hardwareBackPress",
+      () => {
+        handlePress();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
