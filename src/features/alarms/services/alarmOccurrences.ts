@@ -1,0 +1,129 @@
+import { DAY_MS } from "../../../core/time/durations";
+import {
+  type GetUtcOffsetMinutes,
+  resolveLocalDateTime,
+  toIsoString,
+  toLocalDateTime,
+} from "../../../core/time/localTime";
+import { getNextOccurrence } from "../../../core/time/occurrence";
+import type { Alarm } from "../../../models/alarm";
+
+/** The current instant and time zone, fixed for one computation. */
+export interface Moment {
+  nowMs: number;
+  getUtcOffsetMinutes: GetUtcOffsetMinutes;
+}
+
+export interface Occurrence {
+  alarm: Alarm;
+  instantMs: number;
+}
+
+/** Limits the search for past occurrences to the latest one on every weekday. */
+const MAX_LOOKBACK_MS = 8 * DAY_MS;
+
+/** Like getNextOccurrence, but passes over the skipped and the last fired one. */
+export function getNextRingTime(
+  alarm: Alarm,
+  afterMs: number,
+  getUtcOffsetMinutes: GetUtcOffsetMinutes,
+): number {
+  const instantMs = getNextOccurrence(alarm, afterMs, getUtcOffsetMinutes);
+  const isExcluded =
+    toIsoString(instantMs) === alarm.lastFiredAt ||
+    toLocalDateTime(instantMs, getUtcOffsetMinutes) ===
+      alarm.skippedOccurrenceAt;
+  return isExcluded
+    ? getNextRingTime(alarm, instantMs, getUtcOffsetMinutes)
+    : instantMs;
+}
+
+/** Returns the first unconsumed occurrence of each enabled alarm, soonest first. */
+export function listPendingOccurrences(
+  alarms: Alarm[],
+  getUtcOffsetMinutes: GetUtcOffsetMinutes,
+): Occurrence[] {
+  return alarms
+    .flatMap((alarm) =>
+      alarm.nextOccurrenceAt === null
+        ? []
+        : {
+            alarm,
+            instantMs: resolveLocalDateTime(
+              alarm.nextOccurrenceAt,
+              getUtcOffsetMinutes,
+            ),
+          },
+    )
+    .sort(compareOccurrences);
+}
+
+/** Returns the unconsumed occurrences up to nowMs, oldest first. */
+export function listDueOccurrences(
+  alarms: Alarm[],
+  { nowMs, getUtcOffsetMinutes }: Moment,
+): Occurrence[] {
+  const occurrences = listPendingOccurrences(
+    alarms,
+    getUtcOffsetMinutes,
+  ).filter(({ instantMs }) => instantMs <= nowMs);
+  const repetitions = occurrences
+    .filter(({ alarm }) => alarm.weekdays.length > 0)
+    .flatMap(({ alarm, instantMs }) =>
+      listRingTimes(alarm, Math.max(instantMs, nowMs - MAX_LOOKBACK_MS), {
+        nowMs,
+        getUtcOffsetMinutes,
+      }).map((repetitionMs) => ({ alarm, instantMs: repetitionMs })),
+    );
+  return [...occurrences, ...repetitions]
+    .filter(
+      ({ alarm, instantMs }) => toIsoString(instantMs) !== alarm.lastFiredAt,
+    )
+    .sort(compareOccurrences);
+}
+
+/**
+ * Points nextOccurrenceAt at the first ring after nowMs, and forgets a skip that
+ * has passed. Returns the same object if nothing changes.
+ */
+export function scheduleFromNow(
+  alarm: Alarm,
+  { nowMs, getUtcOffsetMinutes }: Moment,
+): Alarm {
+  const nextOccurrenceAt = alarm.enabled
+    ? toLocalDateTime(
+        getNextRingTime(alarm, nowMs, getUtcOffsetMinutes),
+        getUtcOffsetMinutes,
+      )
+    : null;
+  const isSkipPending =
+    alarm.skippedOccurrenceAt !== null &&
+    resolveLocalDateTime(alarm.skippedOccurrenceAt, getUtcOffsetMinutes) >
+      nowMs;
+  const skippedOccurrenceAt = isSkipPending ? alarm.skippedOccurrenceAt : null;
+
+  const isUnchanged =
+    nextOccurrenceAt === alarm.nextOccurrenceAt &&
+    skippedOccurrenceAt === alarm.skippedOccurrenceAt;
+  return isUnchanged
+    ? alarm
+    : { ...alarm, nextOccurrenceAt, skippedOccurrenceAt };
+}
+
+export function compareOccurrences(
+  first: Occurrence,
+  second: Occurrence,
+): number {
+  return first.instantMs - second.instantMs;
+}
+
+function listRingTimes(
+  alarm: Alarm,
+  afterMs: number,
+  moment: Moment,
+): number[] {
+  const instantMs = getNextRingTime(alarm, afterMs, moment.getUtcOffsetMinutes);
+  return instantMs > moment.nowMs
+    ? []
+    : [instantMs, ...listRingTimes(alarm, instantMs, moment)];
+}

@@ -1,0 +1,57 @@
+import { getLocalWeekday } from "../../../core/time/localTime";
+import type { Alarm } from "../../../models/alarm";
+import {
+  getNextRingTime,
+  listPendingOccurrences,
+} from "../../alarms/services/alarmOccurrences";
+import type { EngineEnvironment } from "./engineState";
+import {
+  type PlannedTrigger,
+  planOccurrence,
+  planWallClock,
+} from "./plannedTrigger";
+import { MAX_DEFERRAL_MS } from "./ringSchedule";
+
+/** For how many weeks timestamps stand in for a weekday with a skipped occurrence. */
+const ALARM_KIT_SKIP_WEEK_COUNT = 4;
+
+/** Returns one wall-clock schedule per enabled alarm, which never runs out. */
+export function planAlarmKitSchedules(
+  alarms: Alarm[],
+  environment: EngineEnvironment,
+): PlannedTrigger[] {
+  const { nowMs, getUtcOffsetMinutes } = environment;
+  return listPendingOccurrences(alarms, getUtcOffsetMinutes).flatMap(
+    ({ alarm, instantMs }) => {
+      const triggers = planAlarmKitSchedule(alarm, environment);
+      return instantMs <= nowMs
+        ? [
+            planOccurrence({ alarm, instantMs: instantMs + MAX_DEFERRAL_MS }),
+            ...triggers,
+          ]
+        : triggers;
+    },
+  );
+}
+
+function planAlarmKitSchedule(
+  alarm: Alarm,
+  { nowMs, getUtcOffsetMinutes }: EngineEnvironment,
+): PlannedTrigger[] {
+  if (alarm.skippedOccurrenceAt === null) {
+    return [planWallClock(alarm, alarm.weekdays)];
+  }
+  // A wall-clock schedule cannot leave out one date, so it leaves out the weekday.
+  const skippedWeekday = getLocalWeekday(alarm.skippedOccurrenceAt);
+  const otherWeekdays = alarm.weekdays.filter((day) => day !== skippedWeekday);
+  const triggers =
+    otherWeekdays.length > 0 ? [planWallClock(alarm, otherWeekdays)] : [];
+
+  const weeklyAlarm = { ...alarm, weekdays: [skippedWeekday] };
+  let instantMs = nowMs;
+  for (let week = 0; week < ALARM_KIT_SKIP_WEEK_COUNT; week += 1) {
+    instantMs = getNextRingTime(weeklyAlarm, instantMs, getUtcOffsetMinutes);
+    triggers.push(planOccurrence({ alarm, instantMs }));
+  }
+  return triggers;
+}

@@ -1,0 +1,46 @@
+import {
+  type AlarmSession,
+  isSessionAudible,
+  isSessionOpen,
+} from "../../../models/session";
+import {
+  listPendingOccurrences,
+  type Moment,
+} from "../../alarms/services/alarmOccurrences";
+import type { EngineState } from "./engineState";
+import {
+  HEARTBEAT_INTERVAL_MS,
+  MAX_DEFERRAL_MS,
+  RING_WINDOW_MS,
+} from "./ringSchedule";
+
+/** Returns the next instant at which the clock alone changes the state, or Infinity. */
+export function getNextDeadline(
+  { alarms, session, testAlarmMs }: EngineState,
+  { nowMs, getUtcOffsetMinutes }: Moment,
+): number {
+  const deadlines = listPendingOccurrences(alarms, getUtcOffsetMinutes).map(
+    ({ instantMs }) =>
+      instantMs > nowMs ? instantMs : instantMs + MAX_DEFERRAL_MS,
+  );
+  if (testAlarmMs !== null) {
+    deadlines.push(testAlarmMs);
+  }
+  if (isSessionOpen(session)) {
+    deadlines.push(getSessionDeadline(session));
+  }
+  if (isSessionAudible(session)) {
+    deadlines.push(nowMs + HEARTBEAT_INTERVAL_MS);
+  }
+  return Math.min(...deadlines);
+}
+
+/** Returns when a Pro session rings again, or when a free one expires. */
+export function getSessionDeadline({
+  firedAt,
+  nextReturnAt,
+}: AlarmSession): number {
+  return nextReturnAt === null
+    ? Date.parse(firedAt) + RING_WINDOW_MS
+    : Date.parse(nextReturnAt);
+}

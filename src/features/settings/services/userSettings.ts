@@ -1,0 +1,57 @@
+import * as z from "zod/mini";
+
+import { userSettingsAtom } from "../../../atoms/settings";
+import type { AppContext } from "../../../core/appContext";
+import { getInterfaceLanguage } from "../../../core/i18n/createI18n";
+import { readStoredValue, writeStoredValue } from "../../../core/storedValue";
+import { DIFFICULTIES, LESSON_LANGUAGES } from "../../../models/lesson";
+import {
+  DEFAULT_USER_SETTINGS,
+  THEME_PREFERENCES,
+  type UserSettings,
+} from "../../../models/settings";
+
+const SETTINGS_KEY = "settings";
+
+/** Each invalid field falls back to its default, and the others are kept. */
+function createSettingsSchema(defaults: UserSettings) {
+  return z.object({
+    explainLang: z.catch(z.enum(LESSON_LANGUAGES), defaults.explainLang),
+    difficulty: z.catch(z.enum(DIFFICULTIES), defaults.difficulty),
+    sleepVolume: z.catch(
+      z.number().check(z.gte(0), z.lte(1)),
+      defaults.sleepVolume,
+    ),
+    theme: z.catch(z.enum(THEME_PREFERENCES), defaults.theme),
+    hasCompletedOnboarding: z.catch(
+      z.boolean(),
+      defaults.hasCompletedOnboarding,
+    ),
+  });
+}
+
+export async function loadUserSettings(context: AppContext): Promise<void> {
+  const defaults = {
+    ...DEFAULT_USER_SETTINGS,
+    explainLang: getInterfaceLanguage(context.device.getLocale()),
+  };
+  const schema = createSettingsSchema(defaults);
+  const settings = await readStoredValue(context, SETTINGS_KEY, schema);
+  context.store.set(userSettingsAtom, settings ?? defaults);
+}
+
+/** Applies the changes at once. If they cannot be stored, it reverts and rejects. */
+export async function updateUserSettings(
+  context: AppContext,
+  changes: Partial<UserSettings>,
+): Promise<void> {
+  const previousSettings = context.store.get(userSettingsAtom);
+  const settings = { ...previousSettings, ...changes };
+  context.store.set(userSettingsAtom, settings);
+  try {
+    await writeStoredValue(context, SETTINGS_KEY, settings);
+  } catch (error) {
+    context.store.set(userSettingsAtom, previousSettings);
+    throw error;
+  }
+}
