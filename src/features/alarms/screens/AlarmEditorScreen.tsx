@@ -1,0 +1,3 @@
+export function AlarmEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LearnedItemsScreen() {
+  return null;
+}

@@ -1,0 +1,147 @@
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useTheme } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
+import { Carousel, type CarouselRef } from "react-native-reanimated-carousel";
+
+import { ActionButton } from "../../../components/ActionButton";
+import { ScreenLayout } from "../../../components/ScreenLayout";
+import { useAppContext } from "../../../core/appContext";
+import { RADIUS, SPACE } from "../../../theme/tokens";
+import { ExampleCardContent } from "../components/ExampleCardContent";
+import { LessonCard } from "../components/LessonCard";
+import { MeaningCardContent } from "../components/MeaningCardContent";
+import { SessionHeader } from "../components/SessionHeader";
+import type { SessionStepProps } from "../components/sessionStepProps";
+import { TermCardContent } from "../components/TermCardContent";
+import { registerTouch } from "../services/ringer";
+import { startChallenge } from "../services/sessionActions";
+
+/** Vertical drags below this horizontal distance scroll a long card. */
+const SWIPE_THRESHOLD = 12;
+
+export function LessonScreen({ session, lesson }: SessionStepProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const context = useAppContext();
+  const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const carouselRef = useRef<CarouselRef>(null);
+  const [cardIndex, setCardIndex] = useState(0);
+
+  const cards = [
+    {
+      title: t(
+        lesson.topic.field === "languages"
+          ? "session.lesson.word"
+          : "session.lesson.term",
+      ),
+      nextLabel: t("session.lesson.toMeaning"),
+      Content: TermCardContent,
+    },
+    {
+      title: t("session.lesson.meaning"),
+      nextLabel: t("session.lesson.toExample"),
+      Content: MeaningCardContent,
+    },
+    {
+      title: t("session.lesson.example"),
+      nextLabel: null,
+      Content: ExampleCardContent,
+    },
+  ];
+  const selectCard = (index: number) => {
+    setCardIndex(index);
+    // A screen reader's activation sends no touch event.
+    registerTouch(context);
+  };
+  const showCard = (index: number) => {
+    carouselRef.current?.scrollTo({ index, animated: !isMotionReduced });
+    selectCard(index);
+  };
+
+  return (
+    <ScreenLayout
+      isScrollable={false}
+      header={
+        <SessionHeader session={session} lesson={lesson} step={cardIndex + 1} />
+      }
+      footer={
+        <ActionButton
+          label={t("session.lesson.answer")}
+          isDisabled={cardIndex < cards.length - 1}
+          onPress={() => startChallenge(context)}
+        />
+      }
+    >
+      <Carousel
+        ref={carouselRef}
+        data={cards}
+        loop={false}
+        itemSize={width}
+        style={styles.carousel}
+        onConfigurePanGesture={(gesture) =>
+          gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])
+        }
+        onSnapToItem={selectCard}
+        renderItem={({ item: { title, nextLabel, Content }, index }) => (
+          <LessonCard
+            title={title}
+            isReview={lesson.isReview}
+            isCurrent={index === cardIndex}
+            next={
+              nextLabel === null
+                ? undefined
+                : { label: nextLabel, onPress: () => showCard(index + 1) }
+            }
+          >
+            <Content lesson={lesson} />
+          </LessonCard>
+        )}
+      />
+      <View
+        accessible
+        role="slider"
+        aria-label={t("session.lesson.card", {
+          number: cardIndex + 1,
+          total: cards.length,
+        })}
+        accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+        onAccessibilityAction={({ nativeEvent }) => {
+          const index =
+            cardIndex + (nativeEvent.actionName === "increment" ? 1 : -1);
+          showCard(Math.min(Math.max(index, 0), cards.length - 1));
+        }}
+        style={styles.dots}
+      >
+        {cards.map(({ title }, index) => (
+          <View
+            key={title}
+            style={[
+              styles.dot,
+              index === cardIndex && styles.currentDot,
+              {
+                backgroundColor:
+                  index === cardIndex ? colors.primary : colors.outlineVariant,
+              },
+            ]}
+          />
+        ))}
+      </View>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  carousel: { flex: 1, width: "100%" },
+  dots: {
+    flexDirection: "row",
+    justifyContent: "center",
+    gap: SPACE.sm,
+    paddingTop: SPACE.lg,
+    paddingBottom: SPACE.sm,
+  },
+  dot: { width: SPACE.sm, height: SPACE.sm, borderRadius: RADIUS.full },
+  currentDot: { width: SPACE.xl },
+});

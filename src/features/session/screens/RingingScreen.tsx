@@ -1,0 +1,109 @@
+import { useTranslation } from "react-i18next";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { ActionButton } from "../../../components/ActionButton";
+import { AppText } from "../../../components/AppText";
+import { FIELD_ICONS } from "../../../components/FieldIcon";
+import { Pill } from "../../../components/Pill";
+import { SunriseScene } from "../../../components/SunriseScene";
+import { useAppContext } from "../../../core/appContext";
+import { MINUTE_MS } from "../../../core/time/durations";
+import { useNowMs } from "../../../core/time/useNowMs";
+import { useTimeFormat } from "../../../core/time/useTimeFormat";
+import { ON_IMAGE_COLOR, ON_IMAGE_OVERLAY_COLOR } from "../../../theme/palette";
+import { SPACE } from "../../../theme/tokens";
+import type { SessionStepProps } from "../components/sessionStepProps";
+import { getSessionDeadline } from "../services/getNextDeadline";
+import { startLesson } from "../services/sessionActions";
+
+export function RingingScreen({ session, lesson }: SessionStepProps) {
+  const { t } = useTranslation();
+  const context = useAppContext();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const { formatDate, formatTime, getLocalDate, getTimeOfDay, getTimeParts } =
+    useTimeFormat();
+  const nowMs = useNowMs(MINUTE_MS);
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingBottom: insets.bottom },
+      ]}
+    >
+      <SunriseScene
+        horizon={72}
+        sunY={75}
+        sunDiameter={height / 6.5}
+        isSunRising
+      />
+      <ScrollView
+        contentContainerStyle={[styles.content, { paddingTop: height / 12 }]}
+      >
+        <AppText style={[styles.text, styles.date]}>
+          {formatDate(getLocalDate(nowMs), "weekdayAndDay")}
+        </AppText>
+        <AppText
+          role="heading"
+          variant="displayLarge"
+          allowFontScaling={false}
+          style={styles.text}
+        >
+          {getTimeParts(getTimeOfDay(nowMs)).digits}
+        </AppText>
+        {session.label !== "" && (
+          <AppText variant="headlineSmall" style={[styles.text, styles.label]}>
+            {session.label}
+          </AppText>
+        )}
+        <View style={styles.summary}>
+          <Pill
+            icon={FIELD_ICONS[lesson.topic.field]}
+            text={t("session.ringing.summary", {
+              topic: lesson.topic.title,
+              count: session.lessons.length - session.currentQuestionIndex,
+            })}
+            color={ON_IMAGE_COLOR}
+            backgroundColor={ON_IMAGE_OVERLAY_COLOR}
+          />
+        </View>
+      </ScrollView>
+      <View style={styles.footer}>
+        {session.isSilenced && (
+          <AppText role="alert" variant="labelLarge" style={styles.text}>
+            {t(
+              session.nextReturnAt
+                ? "session.ringing.returnsAt"
+                : "session.ringing.expiresAt",
+              {
+                time: formatTime(getTimeOfDay(getSessionDeadline(session))),
+              },
+            )}
+          </AppText>
+        )}
+        <ActionButton
+          kind="large"
+          label={t("session.startLesson")}
+          onPress={() => startLesson(context)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { alignItems: "center", paddingHorizontal: SPACE.lg },
+  text: { color: ON_IMAGE_COLOR, textAlign: "center" },
+  date: { fontSize: 18 },
+  label: { marginBottom: SPACE.md },
+  summary: { flexDirection: "row" },
+  footer: { gap: SPACE.md, padding: SPACE.lg },
+});

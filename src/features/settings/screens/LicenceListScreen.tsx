@@ -1,0 +1,3 @@
+export function LicenceListScreen() {
+  return null;
+}

@@ -1,0 +1,39 @@
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { ActionButton } from "../../../components/ActionButton";
+import { useAppContext } from "../../../core/appContext";
+import { SPACE } from "../../../theme/tokens";
+import { startSleep } from "../services/sleepActions";
+import { stopSleep } from "../services/sleepPlayer";
+import { isSleepActiveAtom } from "../sleepAtoms";
+import { SleepNotice } from "./SleepNotice";
+import { TimerPicker } from "./TimerPicker";
+
+export function SleepControls() {
+  const { t } = useTranslation();
+  const context = useAppContext();
+  const isActive = useAtomValue(isSleepActiveAtom);
+
+  return (
+    <>
+      <SleepNotice />
+      <View style={styles.row}>
+        <TimerPicker />
+        <ActionButton
+          icon={isActive ? "stop" : "play"}
+          label={t(isActive ? "sleep.stop" : "sleep.play")}
+          onPress={() => (isActive ? stopSleep(context) : startSleep(context))}
+          style={styles.playButton}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // With large text the two controls wrap onto a line each.
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  playButton: { flexGrow: 2, minWidth: 112, paddingHorizontal: SPACE.md },
+});

@@ -1,0 +1,53 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useAtomValue, useSetAtom } from "jotai";
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+
+import { limitsAtom, paywallRequestAtom } from "../../../atoms/subscription";
+import { ActionButton } from "../../../components/ActionButton";
+import { ScreenLayout } from "../../../components/ScreenLayout";
+import { TabHeader } from "../../../components/TabHeader";
+import { useAppContext } from "../../../core/appContext";
+import { RemainingTimeRing } from "../components/RemainingTimeRing";
+import { SleepControls } from "../components/SleepControls";
+import { SleepOffer } from "../components/SleepOffer";
+import { SoundGrid } from "../components/SoundGrid";
+import { VolumeSlider } from "../components/VolumeSlider";
+import { checkForSoundUpdates } from "../services/soundFiles";
+import { isSleepActiveAtom } from "../sleepAtoms";
+
+export function SleepScreen() {
+  const { t } = useTranslation();
+  const context = useAppContext();
+  const { canPlaySleepSounds } = useAtomValue(limitsAtom);
+  const isActive = useAtomValue(isSleepActiveAtom);
+  const setPaywallRequest = useSetAtom(paywallRequestAtom);
+  // A sound that plays through a lapse of Pro keeps its volume and Stop controls.
+  const isLocked = !canPlaySleepSounds && !isActive;
+
+  useFocusEffect(
+    useCallback(() => {
+      void checkForSoundUpdates(context);
+    }, [context]),
+  );
+
+  const unlockButton = (
+    <ActionButton
+      icon="lock-open-variant"
+      label={t("sleep.offer.unlock")}
+      onPress={() => setPaywallRequest({ feature: "sleep" })}
+    />
+  );
+
+  return (
+    <ScreenLayout
+      isTab
+      header={<TabHeader title={t("common.tabs.sleep")} />}
+      footer={isLocked ? unlockButton : <SleepControls />}
+    >
+      {isLocked ? <SleepOffer /> : <RemainingTimeRing />}
+      <SoundGrid />
+      {!isLocked && <VolumeSlider />}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,41 @@
+import { atom } from "jotai";
+
+import type { DownloadFailure } from "../../core/api/downloadError";
+import {
+  DEFAULT_SLEEP_SELECTION,
+  type SleepPlayback,
+  type SleepSoundId,
+} from "./sleepModel";
+
+export type BySoundId<Value> = Partial<Record<SleepSoundId, Value>>;
+
+export type SoundDownload =
+  /** progress is from 0 to 1. */
+  | { state: "downloading"; progress: number }
+  | { state: "failed"; failure: DownloadFailure };
+
+export const sleepSelectionAtom = atom(DEFAULT_SLEEP_SELECTION);
+
+/** Never persisted: the sound ends with the process, so every launch is stopped. */
+export const sleepPlaybackAtom = atom<SleepPlayback>({
+  ...DEFAULT_SLEEP_SELECTION,
+  startedAt: new Date(0).toISOString(),
+  state: "stopped",
+});
+
+/** The sound that starts once its file is ready. Replacing the object cancels that. */
+export const startRequestAtom = atom<{ soundId: SleepSoundId } | null>(null);
+
+/** True from a start request until the sound stops. */
+export const isSleepActiveAtom = atom(
+  (get) =>
+    get(startRequestAtom) !== null ||
+    get(sleepPlaybackAtom).state !== "stopped",
+);
+
+export const hasPlaybackFailedAtom = atom(false);
+
+/** The SHA-256 of each sound that is stored on the phone. */
+export const storedDigestsAtom = atom<BySoundId<string>>({});
+
+export const soundDownloadsAtom = atom<BySoundId<SoundDownload>>({});

@@ -1,0 +1,83 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import {
+  createStaticNavigation,
+  DefaultTheme,
+  type InitialState,
+  type StaticParamList,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useAtomValue } from "jotai";
+import { useTheme } from "react-native-paper";
+
+import { type LandingScreen, landingScreenAtom } from "../atoms/navigation";
+import { AlarmDiagnosticsScreen } from "../features/alarms/screens/AlarmDiagnosticsScreen";
+import { AlarmEditorScreen } from "../features/alarms/screens/AlarmEditorScreen";
+import { AlarmsScreen } from "../features/alarms/screens/AlarmsScreen";
+import { LearnedItemsScreen } from "../features/progress/screens/LearnedItemsScreen";
+import { ProgressScreen } from "../features/progress/screens/ProgressScreen";
+import { AboutAppScreen } from "../features/settings/screens/AboutAppScreen";
+import { LicenceListScreen } from "../features/settings/screens/LicenceListScreen";
+import { SettingsHubScreen } from "../features/settings/screens/SettingsHubScreen";
+import { SleepScreen } from "../features/sleep/screens/SleepScreen";
+import { TopicsScreen } from "../features/topics/screens/TopicsScreen";
+import { MainTabBar } from "./MainTabBar";
+
+const MainTabs = createBottomTabNavigator({
+  screenOptions: { headerShown: false },
+  tabBar: (props) => <MainTabBar {...props} />,
+  screens: {
+    Alarms: AlarmsScreen,
+    Sleep: SleepScreen,
+    Progress: ProgressScreen,
+    Settings: SettingsHubScreen,
+  },
+});
+
+const MainStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screens: {
+    Tabs: MainTabs,
+    AlarmEditor: {
+      screen: AlarmEditorScreen,
+      options: { animation: "slide_from_bottom" },
+    },
+    AlarmDiagnostics: AlarmDiagnosticsScreen,
+    Topics: TopicsScreen,
+    LearnedItems: LearnedItemsScreen,
+    About: AboutAppScreen,
+    Licences: LicenceListScreen,
+  },
+});
+
+// Types useNavigation() in the features, which do not import this module.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StaticParamList<typeof MainStack> {}
+  }
+}
+
+const Navigation = createStaticNavigation(MainStack);
+
+const SETTINGS_TAB = {
+  name: "Tabs",
+  state: { routes: [{ name: "Settings" }] },
+};
+
+const INITIAL_STATES: Record<LandingScreen, InitialState | undefined> = {
+  alarms: undefined,
+  settings: { routes: [SETTINGS_TAB] },
+  topics: { routes: [SETTINGS_TAB, { name: "Topics" }] },
+};
+
+export function MainNavigator() {
+  const { colors, dark } = useTheme();
+  const landingScreen = useAtomValue(landingScreenAtom);
+  const theme = {
+    ...DefaultTheme,
+    dark,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <Navigation initialState={INITIAL_STATES[landingScreen]} theme={theme} />
+  );
+}
