@@ -1,0 +1,88 @@
+import type { Locator, Page } from "@playwright/test";
+
+import type { PreviewOptions } from "../../../dev/preview/previewApi";
+import type { UserSeed } from "../../../dev/seedUser";
+import type { Pack } from "../../../src/models/lesson";
+
+export const DEFAULT_NOW = "2027-01-11T22:42:00Z";
+
+export interface OpenOptions extends Omit<PreviewOptions, "seed"> {
+  /** Without it, the app starts as a fresh install. topicIds are fetched from the server. */
+  user?: Partial<UserSeed> & { topicIds?: string[] };
+}
+
+/** Returns a topic of the real server, with its items of every level. */
+export async function fetchPack(
+  topicId: string,
+  explainLang = "en",
+): Promise<Pack> {
+  const packs = await Promise.all(
+    ["easy", "normal", "hard"].map(async (difficulty) => {
+      const query = new URLSearchParams({ topicId, explainLang, difficulty });
+      const response = await fetch(
+        `${process.env.E2E_API_BASE_URL}/packs?${query}`,
+      );
+      return (await response.json()) as Pack;
+    }),
+  );
+  return { topic: packs[0].topic, items: packs.flatMap(({ items }) => items) };
+}
+
+/** Opens the app on a frozen clock. */
+export async function openPreview(
+  page: Page,
+  { user, ...options }: OpenOptions = {},
+) {
+  const seed = user && {
+    ...user,
+    packs:
+      user.packs ??
+      (await Promise.all(
+        (user.topicIds ?? ["spanish"]).map((id) =>
+          fetchPack(id, user.settings?.explainLang),
+        ),
+      )),
+  };
+  await page.addInitScript(
+    (previewOptions) => {
+      window.previewOptions = previewOptions;
+    },
+    { now: DEFAULT_NOW, ...options, seed },
+  );
+  await page.goto("/phone.html");
+  await page.waitForFunction(() => window.phone !== undefined);
+}
+
+export function advanceClock(page: Page, durationMs: number) {
+  return page.evaluate((ms) => window.phone.clock.advanceBy(ms), durationMs);
+}
+
+export function fireNextAlarm(page: Page) {
+  return page.evaluate(() => {
+    const { clock, triggerScheduler } = window.phone;
+    return clock.advanceTo(triggerScheduler.getPendingTimes()[0]);
+  });
+}
+
+/** Swipes with a touch, because a mouse drag also presses the element. */
+export async function swipeLeft(locator: Locator) {
+  const page = locator.page();
+  const box = (await locator.boundingBox())!;
+  const y = box.y + box.height / 2;
+  const startX = page.viewportSize()!.width * 0.8;
+  const session = await page.context().newCDPSession(page);
+  await session.send("Input.dispatchTouchEvent", {
+    type: "touchStart",
+    touchPoints: [{ x: startX, y }],
+  });
+  for (let x = startX; x > 10; x -= 20) {
+    await session.send("Input.dispatchTouchEvent", {
+      type: "touchMove",
+      touchPoints: [{ x, y }],
+    });
+  }
+  await session.send("Input.dispatchTouchEvent", {
+    type: "touchEnd",
+    touchPoints: [],
+  });
+}

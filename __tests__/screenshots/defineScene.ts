@@ -1,0 +1,87 @@
+import { expect, type Page, test } from "@playwright/test";
+
+import { type OpenOptions, openPreview } from "../e2e/support/preview";
+
+const ANIMATION_DURATION_MS = 700;
+
+const VARIANTS = [
+  { colorScheme: "dark", viewport: { width: 390, height: 844 } },
+  { colorScheme: "light", viewport: { width: 390, height: 844 } },
+  { colorScheme: "dark", viewport: { width: 320, height: 568 } },
+  { colorScheme: "light", viewport: { width: 320, height: 568 } },
+] as const;
+
+/** The OS scales text, and a browser does not, so this enlarges every text but icons. */
+function applyFontScale(fontScale: number) {
+  const displayLimit = 1.3;
+  const scaledElements = [
+    ...document.querySelectorAll<HTMLElement>("[dir], input"),
+  ].map((element) => {
+    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+    return {
+      element,
+      fontFamily,
+      fontSize: parseFloat(fontSize),
+      lineHeight: parseFloat(lineHeight),
+    };
+  });
+  for (const { element, fontFamily, fontSize, lineHeight } of scaledElements) {
+    if (!fontFamily.includes("Icons") && !element.dataset.isScaled) {
+      const scale =
+        fontSize >= 24 ? Math.min(fontScale, displayLimit) : fontScale;
+      element.dataset.isScaled = "true";
+      element.style.fontSize = `${fontSize * scale}px`;
+      element.style.lineHeight = `${lineHeight * scale}px`;
+    }
+  }
+}
+
+interface SceneOptions extends OpenOptions {
+  /** The phone's language. The default is "en-US". */
+  locale?: string;
+  fontScale?: number;
+}
+
+/**
+ * Runs the steps in both themes at both sizes. Each capture(state) writes
+ * build/screenshots/<name>-<state>.<theme>-<width>.png.
+ */
+export function defineScene(
+  name: string,
+  sceneOptions: SceneOptions | (() => Promise<SceneOptions>),
+  runSteps: (
+    page: Page,
+    capture: (state: string) => Promise<void>,
+  ) => Promise<void>,
+) {
+  for (const variant of VARIANTS) {
+    const variantName = `${variant.colorScheme}-${variant.viewport.width}`;
+    test.describe(() => {
+      test.use(variant);
+      test(`${name} ${variantName}`, async ({ page }) => {
+        const pageErrors: Error[] = [];
+        page.on("pageerror", (error) => pageErrors.push(error));
+        const {
+          locale = "en-US",
+          fontScale,
+          ...options
+        } = typeof sceneOptions === "function"
+          ? await sceneOptions()
+          : sceneOptions;
+        await openPreview(page, { ...options, languageTag: locale });
+
+        await runSteps(page, async (state) => {
+          await page.waitForTimeout(ANIMATION_DURATION_MS);
+          if (fontScale !== undefined) {
+            await page.evaluate(applyFontScale, fontScale);
+          }
+          await page.screenshot({
+            path: `build/screenshots/${name}-${state}.${variantName}.png`,
+          });
+        });
+
+        expect(pageErrors).toEqual([]);
+      });
+    });
+  }
+}
