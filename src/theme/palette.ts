@@ -86,3 +86,15 @@ export const SCENE_COLORS = {
     hills: ["#F0A070", "#F9D0A8", "#FBF7F1"],
   },
 } as const;
+
+/** The tile of each sleep sound, from its top to its bottom, in both themes. */
+export const SLEEP_SOUND_GRADIENTS = {
+  rain: ["#3D6BC0", "#22326E"],
+  forest: ["#2F8463", "#17463C"],
+  fireplace: ["#C9602F", "#6B2430"],
+  ocean: ["#2289A3", "#164268"],
+  fan: ["#6A6DB4", "#35356E"],
+  "air-conditioner": ["#4B86A8", "#2B426B"],
+  "brown-noise": ["#94673F", "#4C3028"],
+  "white-noise": ["#7C7F99", "#424260"],
+} as const;

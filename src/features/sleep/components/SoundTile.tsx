@@ -8,14 +8,27 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import { AppIcon, type IconName } from "../../../components/AppIcon";
 import { AppText } from "../../../components/AppText";
 import { Touchable } from "../../../components/Touchable";
-import { ON_IMAGE_COLOR, ON_IMAGE_OVERLAY_COLOR } from "../../../theme/palette";
+import {
+  ON_IMAGE_COLOR,
+  ON_IMAGE_OVERLAY_COLOR,
+  SLEEP_SOUND_GRADIENTS,
+} from "../../../theme/palette";
 import { RADIUS, SPACE } from "../../../theme/tokens";
 import type { SleepSoundId } from "../sleepModel";
-import { SOUND_APPEARANCES } from "./soundAppearance";
 
 export type SoundStatus =
   "locked" | "remote" | "downloading" | "failed" | "stored";
 
+const SOUND_ICONS: Record<SleepSoundId, IconName> = {
+  rain: "weather-pouring",
+  forest: "forest",
+  fireplace: "fireplace",
+  ocean: "waves",
+  fan: "fan",
+  "air-conditioner": "air-conditioner",
+  "brown-noise": "sine-wave",
+  "white-noise": "waveform",
+};
 const BADGE_ICONS: Partial<Record<SoundStatus, IconName>> = {
   locked: "lock",
   remote: "download",
@@ -44,7 +57,8 @@ export function SoundTile({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const gradientId = useId();
-  const { icon, gradient } = SOUND_APPEARANCES[soundId];
+  const icon = SOUND_ICONS[soundId];
+  const gradient = SLEEP_SOUND_GRADIENTS[soundId];
   const name = t(`sleep.sounds.${soundId}`);
   const percent = Math.round(progress * 100);
   const badgeIcon = BADGE_ICONS[status];
