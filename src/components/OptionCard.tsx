@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
+import type { Palette } from "../theme/palette";
 import { RADIUS, SIZE, SPACE } from "../theme/tokens";
 import { AppIcon } from "./AppIcon";
 import { AppText } from "./AppText";
@@ -21,18 +22,20 @@ interface OptionCardProps {
   onPress: () => void;
 }
 
-export function OptionCard({ option, isSelected, onPress }: OptionCardProps) {
-  const { colors } = useTheme();
-  const cardColors = isSelected
+export function getSelectionColors(colors: Palette, isSelected: boolean) {
+  return isSelected
     ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
     : { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+}
 
+export function OptionCard({ option, isSelected, onPress }: OptionCardProps) {
+  const { colors } = useTheme();
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.card, cardColors]}
+      style={[styles.card, getSelectionColors(colors, isSelected)]}
     >
       <View style={styles.texts}>
         <AppText variant="titleMedium">{option.label}</AppText>

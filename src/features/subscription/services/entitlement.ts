@@ -13,6 +13,7 @@ import {
   FREE_LIMITS,
   PRO_LIMITS,
 } from "../../../models/entitlement";
+import { waitForStore } from "./storeRequest";
 
 const ENTITLEMENT_KEY = "entitlement";
 const CACHE_LIFETIME_MS = 7 * DAY_MS;
@@ -28,9 +29,11 @@ export function getEntitlementLimits(
   entitlement: Entitlement | null,
   nowMs: number,
 ): EntitlementLimits {
+  // The absolute age keeps a lastCheckedAt in the future from extending the cache.
   const isTrustedPro =
     entitlement?.isPro &&
-    nowMs - Date.parse(entitlement.lastCheckedAt) <= CACHE_LIFETIME_MS;
+    Math.abs(nowMs - Date.parse(entitlement.lastCheckedAt)) <=
+      CACHE_LIFETIME_MS;
   return isTrustedPro ? PRO_LIMITS : FREE_LIMITS;
 }
 
@@ -65,8 +68,15 @@ export async function cacheEntitlement(
 
 /** A failed check is normal offline, and leaves the cache as it is. */
 export async function refreshEntitlement(context: AppContext): Promise<void> {
-  const entitlement = await context.billing.getEntitlement().catch(() => null);
-  if (entitlement !== null) {
+  const { billing, store } = context;
+  const cachedEntitlement = store.get(entitlementAtom);
+  const entitlement = await waitForStore(
+    context,
+    billing.getEntitlement(),
+  ).catch(() => null);
+  // A purchase that completed during the check is newer than the check's result.
+  const isSuperseded = store.get(entitlementAtom) !== cachedEntitlement;
+  if (entitlement !== null && !isSuperseded) {
     await cacheEntitlement(context, entitlement);
   }
 }
