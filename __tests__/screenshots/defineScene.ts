@@ -11,6 +11,15 @@ const VARIANTS = [
   { colorScheme: "light", viewport: { width: 320, height: 568 } },
 ] as const;
 
+/** A status bar on the small phone, and a notch and a home bar on the large one. */
+async function emulateSafeArea(page: Page) {
+  const isSmall = page.viewportSize()!.width === 320;
+  const session = await page.context().newCDPSession(page);
+  await session.send("Emulation.setSafeAreaInsetsOverride", {
+    insets: isSmall ? { top: 20 } : { top: 47, bottom: 24 },
+  });
+}
+
 /** The OS scales text, and a browser does not, so this enlarges every text but icons. */
 function applyFontScale(fontScale: number) {
   const displayLimit = 1.3;
@@ -68,6 +77,7 @@ export function defineScene(
         } = typeof sceneOptions === "function"
           ? await sceneOptions()
           : sceneOptions;
+        await emulateSafeArea(page);
         await openPreview(page, { ...options, languageTag: locale });
 
         await runSteps(page, async (state) => {

@@ -3,6 +3,7 @@ import {
   answerCorrectly,
   getCurrentQuestion,
   keepQuestionKind,
+  leaveCard,
   pressButton,
   readCards,
 } from "../e2e/support/session";
@@ -28,9 +29,9 @@ defineScene(
     await capture("silenced");
     await pressButton(page, "Start lesson");
     await capture("term");
-    await pressButton(page, "Swipe for its meaning");
+    await leaveCard(page, 0);
     await capture("meaning");
-    await pressButton(page, "Swipe for an example");
+    await leaveCard(page, 1);
     await capture("example");
     await pressButton(page, "Answer");
     await capture("choice");
@@ -72,9 +73,9 @@ for (const { topicId, difficulty, kind } of QUESTION_SCENES) {
       await fireNextAlarm(page);
       await pressButton(page, "Start lesson");
       await capture("1-term");
-      await pressButton(page, "Swipe for its meaning");
+      await leaveCard(page, 0);
       await capture("2-meaning");
-      await pressButton(page, "Swipe for an example");
+      await leaveCard(page, 1);
       await capture("3-example");
       await pressButton(page, "Answer");
       const { answer, tokens } = await getCurrentQuestion(page);

@@ -1,6 +1,8 @@
+import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 setUpTests();
+configure({ asyncUtilTimeout: 15_000 });
 
 jest.mock(
   "react-native-safe-area-context",

@@ -22,15 +22,15 @@ const HALO_SCALES = [2.9, 2.1, 1.45];
 
 /** In a 100 by 100 box that is stretched from the horizon to the bottom edge. */
 const HILL_PATHS = [
-  "M0 9C18 -3 32 9 55 13S86 -5 100 5V100H0Z",
-  "M0 32C20 42 32 26 52 29S84 44 100 34V100H0Z",
-  "M0 60C16 50 34 62 56 63S88 48 100 55V100H0Z",
+  "M0 14C18 -4 32 12 55 18S86 -8 100 7V100H0Z",
+  "M0 36C20 52 32 28 52 32S84 54 100 40V100H0Z",
+  "M0 66C16 50 34 68 56 71S88 48 100 59V100H0Z",
 ];
 
-/** Percentages of the sky. Irrational steps spread the stars with no visible pattern. */
+/** Percentages of the sky. The steps scatter the stars with no visible pattern. */
 const STARS = Array.from({ length: 30 }, (_, index) => ({
-  x: (index * 61.803 + index * index * 7.31) % 100,
-  y: (index * 41.421 + 4) % 52,
+  x: (index * 61.803 + 7) % 100,
+  y: (index * index * 11.37 + 4) % 52,
   radius: 0.6 + (index % 3) * 0.3,
   opacity: 0.3 + (index % 4) * 0.15,
 }));

@@ -22,9 +22,17 @@ export function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true }).first().tap();
 }
 
+/** Presses the hint at the bottom of the first or the second card. */
+export function leaveCard(page: Page, cardIndex: 0 | 1) {
+  return page
+    .getByText(/^(Swipe|Balayez) /)
+    .nth(cardIndex)
+    .tap();
+}
+
 export async function readCards(page: Page) {
-  await pressButton(page, "Swipe for its meaning");
-  await pressButton(page, "Swipe for an example");
+  await leaveCard(page, 0);
+  await leaveCard(page, 1);
   await pressButton(page, "Answer");
 }
 

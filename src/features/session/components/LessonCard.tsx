@@ -25,7 +25,6 @@ export const LESSON_CARD_INSET = 2 * (CARD_MARGIN + CARD_PADDING);
 interface LessonCardProps {
   title: string;
   isReview: boolean;
-  isCurrent: boolean;
   /** The hint at the bottom, which can be pressed in place of a swipe. */
   next?: { label: string; onPress: () => void };
   children: ReactNode;
@@ -34,14 +33,13 @@ interface LessonCardProps {
 export function LessonCard({
   title,
   isReview,
-  isCurrent,
   next,
   children,
 }: LessonCardProps) {
   const { t } = useTranslation();
   return (
     <ThemeProvider theme={LIGHT_THEME}>
-      <View aria-hidden={!isCurrent} style={styles.card}>
+      <View style={styles.card}>
         <View style={styles.header}>
           <Overline role="heading" tone="primary">
             {title}

@@ -89,7 +89,6 @@ export function LessonScreen({ session, lesson }: SessionStepProps) {
           <LessonCard
             title={title}
             isReview={lesson.isReview}
-            isCurrent={index === cardIndex}
             next={
               nextLabel === null
                 ? undefined

@@ -1,0 +1,61 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { EVERY_DAY } from "../support/builders";
+import {
+  advanceTo,
+  createUserPhone,
+  getPlayingSources,
+  solveSession,
+} from "../support/phone";
+import { renderApp } from "../support/renderApp";
+
+async function createPhoneWithUnreadableDatabase() {
+  const phone = await createUserPhone({
+    isPro: true,
+    alarms: [{ weekdays: EVERY_DAY }],
+  });
+  phone.forceQuit();
+  phone.sqlDriver.failure = "all";
+  return phone;
+}
+
+test("an alarm rings although the database cannot be opened", async () => {
+  const phone = await createPhoneWithUnreadableDatabase();
+
+  await advanceTo(phone, "2027-01-11T07:00Z");
+
+  expect(getPlayingSources(phone)).toHaveLength(1);
+});
+
+test("solving it cancels the returns and keeps tomorrow's trigger", async () => {
+  const phone = await createPhoneWithUnreadableDatabase();
+  await advanceTo(phone, "2027-01-11T07:00Z");
+
+  await solveSession(phone);
+
+  expect(phone.triggerScheduler.getPendingTimes()[0]).toBe(
+    Date.parse("2027-01-12T07:00Z"),
+  );
+});
+
+test("the failure is reported", async () => {
+  const phone = await createPhoneWithUnreadableDatabase();
+
+  await phone.openApp();
+
+  expect(phone.reportedErrors.map(({ operation }) => operation)).toContain(
+    "load database",
+  );
+});
+
+test("Retry opens the alarms once the database recovers", async () => {
+  const phone = await createPhoneWithUnreadableDatabase();
+  await renderApp(phone);
+
+  phone.sqlDriver.failure = "none";
+  await userEvent.press(screen.getByRole("button", { name: "Retry" }));
+
+  expect(
+    await screen.findByRole("heading", { name: "Alarms" }),
+  ).toBeOnTheScreen();
+});
