@@ -6,7 +6,8 @@ import {
   type StaticParamList,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useAtomValue } from "jotai";
+import { useAtom } from "jotai";
+import { useEffect } from "react";
 import { useTheme } from "react-native-paper";
 
 import { type LandingScreen, landingScreenAtom } from "../atoms/navigation";
@@ -71,7 +72,9 @@ const INITIAL_STATES: Record<LandingScreen, InitialState | undefined> = {
 
 export function MainNavigator() {
   const { colors, dark } = useTheme();
-  const landingScreen = useAtomValue(landingScreenAtom);
+  const [landingScreen, setLandingScreen] = useAtom(landingScreenAtom);
+  // initialState is read once, and the request must not apply to a later mount.
+  useEffect(() => setLandingScreen("alarms"), [setLandingScreen]);
   const theme = {
     ...DefaultTheme,
     dark,

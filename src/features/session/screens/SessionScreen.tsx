@@ -1,8 +1,10 @@
 import { useAtomValue } from "jotai";
+import { useEffect } from "react";
 import { StatusBar, StyleSheet, View } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 
 import { sessionAtom } from "../../../atoms/alarms";
+import { toastAtom } from "../../../atoms/toast";
 import { ErrorBoundary } from "../../../components/ErrorBoundary";
 import { useBackButton } from "../../../components/useBackButton";
 import { useAppContext } from "../../../core/appContext";
@@ -24,6 +26,8 @@ export function SessionScreen() {
   const session = useAtomValue(sessionAtom);
   // It has no effect on an open session, so the back button cannot leave one.
   useBackButton(() => closeSolvedSession(context));
+  // A toast from before the ring would otherwise show again after it.
+  useEffect(() => context.store.set(toastAtom, null), [context]);
 
   if (session === null) {
     return null;
