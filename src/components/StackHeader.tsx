@@ -11,12 +11,15 @@ interface StackHeaderProps {
   title: string;
   /** A form closes, and any other screen goes back. */
   exit?: "back" | "close";
+  /** Replaces navigation.goBack, for a form inside a screen. */
+  onExit?: () => void;
   action?: ReactNode;
 }
 
 export function StackHeader({
   title,
   exit = "back",
+  onExit,
   action,
 }: StackHeaderProps) {
   const { t } = useTranslation();
@@ -26,7 +29,7 @@ export function StackHeader({
       <IconAction
         icon={exit === "back" ? "arrow-left" : "close"}
         label={t(`common.${exit}`)}
-        onPress={() => navigation.goBack()}
+        onPress={onExit ?? (() => navigation.goBack())}
       />
       <AppText
         role="heading"
