@@ -82,6 +82,19 @@ const MIGRATIONS: string[][] = [
       firstRingSolved INTEGER NOT NULL
     )`,
     "CREATE INDEX dayRecordsByDate ON dayRecords (date, firstRingSolved)",
+    // These two summaries let Progress open without reading the whole history.
+    `CREATE TABLE topicProgress (
+      topicId TEXT PRIMARY KEY,
+      learnedCount INTEGER NOT NULL
+    )`,
+    // One row, which covers the dayRecords up to lastRowId.
+    `CREATE TABLE streakCheckpoint (
+      id INTEGER PRIMARY KEY,
+      lastRowId INTEGER NOT NULL,
+      lastDate TEXT,
+      lastLength INTEGER NOT NULL,
+      bestLength INTEGER NOT NULL
+    )`,
   ],
 ];
 

@@ -10,6 +10,13 @@ export function buildRetirementStatements(
 ): SqlStatement[] {
   return [
     {
+      sql: `INSERT OR REPLACE INTO topicProgress (topicId, learnedCount)
+            SELECT ?,
+              1 + IFNULL((SELECT learnedCount FROM topicProgress WHERE topicId = ?), 0)
+            WHERE NOT EXISTS (SELECT 1 FROM itemProgress WHERE itemId = ?)`,
+      parameters: [topicId, topicId, id],
+    },
+    {
       sql: `INSERT OR REPLACE INTO itemProgress
               (itemId, topicId, term, meaning, retiredAt, attempts)
             VALUES (?, ?, ?, ?, ?,
