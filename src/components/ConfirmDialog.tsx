@@ -11,7 +11,8 @@ interface ConfirmDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  /** Null leaves the confirm button alone, for a dialog that only informs. */
+  cancelLabel?: string | null;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -43,11 +44,13 @@ export function ConfirmDialog({
             {message}
           </AppText>
           <ActionButton label={confirmLabel} onPress={onConfirm} />
-          <ActionButton
-            kind="text"
-            label={cancelLabel ?? t("common.cancel")}
-            onPress={onCancel}
-          />
+          {cancelLabel !== null && (
+            <ActionButton
+              kind="text"
+              label={cancelLabel ?? t("common.cancel")}
+              onPress={onCancel}
+            />
+          )}
         </ScrollView>
       </SurfaceCard>
     </Modal>
