@@ -1,9 +1,28 @@
 import { atom } from "jotai";
 
+import type { DownloadFailure } from "../core/api/downloadError";
+import type { StoredTopic } from "../core/database/packTables";
 import { getStarterContent } from "../core/starterContent";
-import type { Topic, UserTopic } from "../models/lesson";
+import {
+  type CatalogTopic,
+  LESSON_LANGUAGES,
+  type LessonLanguage,
+  type Topic,
+  type UserTopic,
+} from "../models/lesson";
 import { userSettingsAtom } from "./settings";
 import { limitsAtom } from "./subscription";
+
+export type TopicDownload =
+  /** progress is from 0 to 1. */
+  | { state: "downloading"; progress: number }
+  | { state: "failed"; failure: DownloadFailure };
+
+export type Catalogs = Partial<Record<LessonLanguage, CatalogTopic[]>>;
+
+export const lessonLanguageAtom = atom(
+  (get) => get(userSettingsAtom).explainLang,
+);
 
 /** The chosen topics, first-added first. */
 export const userTopicsAtom = atom<UserTopic[]>([]);
@@ -15,12 +34,41 @@ export const activeTopicIdsAtom = atom((get) =>
     .map(({ topicId }) => topicId),
 );
 
-/** Every topic that the app knows, with its title in the lesson language if it has one. */
-export const topicsByIdAtom = atom(
-  (get): Map<string, Topic> =>
-    new Map(
-      getStarterContent(get(userSettingsAtom).explainLang).topics.map(
-        (topic) => [topic.id, topic],
-      ),
-    ),
+/** The downloaded topics by id, chosen or not. */
+export const storedTopicsAtom = atom(new Map<string, StoredTopic>());
+
+/** The running and the failed downloads, by topic id. */
+export const topicDownloadsAtom = atom(new Map<string, TopicDownload>());
+
+/** The server's catalog in each lesson language, as last fetched. */
+export const fetchedCatalogsAtom = atom<Catalogs>({});
+
+/** The topics that are offered in the lesson language, by id. */
+export const catalogAtom = atom((get) =>
+  indexById(getCatalog(get(fetchedCatalogsAtom), get(lessonLanguageAtom))),
 );
+
+/** Every topic that the app knows, with its title in the lesson language if it has one. */
+export const topicsByIdAtom = atom((get) =>
+  // A later entry replaces an earlier one with the same id.
+  indexById<Topic>([
+    ...LESSON_LANGUAGES.flatMap((language) =>
+      getCatalog(get(fetchedCatalogsAtom), language),
+    ),
+    ...get(storedTopicsAtom).values(),
+    ...get(catalogAtom).values(),
+  ]),
+);
+
+function getCatalog(
+  fetchedCatalogs: Catalogs,
+  language: LessonLanguage,
+): CatalogTopic[] {
+  return fetchedCatalogs[language] ?? getStarterContent(language).topics;
+}
+
+export function indexById<Entry extends Topic>(
+  topics: Entry[],
+): Map<string, Entry> {
+  return new Map(topics.map((topic) => [topic.id, topic]));
+}

@@ -7,6 +7,11 @@ import type {
 import type { SqlDriver, SqlStatement } from "../platform/dependencies";
 import { buildPlaceholders, buildReplaceStatement } from "./statements";
 
+/** A downloaded topic, in the lesson language of its stored items. */
+export interface StoredTopic extends Topic {
+  explainLang: LessonLanguage;
+}
+
 export interface ItemCandidate {
   topic: Topic;
   item: LessonItem;
@@ -21,6 +26,29 @@ interface CandidateFilter {
 }
 
 type CandidateRow = Topic & { retiredAt: string | null; content: string };
+
+export function selectStoredTopics(
+  sqlDriver: SqlDriver,
+): Promise<StoredTopic[]> {
+  return sqlDriver.query<StoredTopic>(
+    "SELECT id, field, title, subjectLang, packVersion, explainLang FROM topics",
+  );
+}
+
+/** Maps the id of each stored topic to its count of unretired items at the level. */
+export async function selectUnretiredCounts(
+  sqlDriver: SqlDriver,
+  difficulty: Difficulty,
+): Promise<Map<string, number>> {
+  const rows = await sqlDriver.query<{ id: string; itemCount: number }>(
+    `SELECT id,
+       (SELECT COUNT(*) FROM items
+        WHERE topicId = topics.id AND difficulty = ? AND retiredAt IS NULL) AS itemCount
+     FROM topics`,
+    [difficulty],
+  );
+  return new Map(rows.map(({ id, itemCount }) => [id, itemCount]));
+}
 
 /** Returns unretired items in teaching order, then retired items, oldest first. */
 export async function selectItemCandidates(

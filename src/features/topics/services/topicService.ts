@@ -1,3 +1,131 @@
-import type { AppContext } from "../../../core/appContext";
+import { atom } from "jotai";
 
-export async function startTopicService(_context: AppContext): Promise<void> {}
+import { sessionAtom, storageStatusAtom } from "../../../atoms/alarms";
+import { activeDifficultyAtom } from "../../../atoms/settings";
+import {
+  catalogAtom,
+  indexById,
+  lessonLanguageAtom,
+  storedTopicsAtom,
+  userTopicsAtom,
+} from "../../../atoms/topics";
+import type { AppContext } from "../../../core/appContext";
+import {
+  selectItemCandidates,
+  selectStoredTopics,
+} from "../../../core/database/packTables";
+import { runReported } from "../../../core/runReported";
+import { isSessionOpen } from "../../../models/session";
+import { reconcileAlarms } from "../../session/services/reconcileAlarms";
+import { loadCachedCatalogs, refreshCatalog } from "./topicCatalog";
+import { downloadTopic, isTopicStored } from "./topicDownloads";
+import { isPackCurrent } from "./topicStatus";
+
+/** A newer pack is prefetched at this many unretired items, or fewer. */
+const PREFETCH_ITEM_COUNT = 7;
+
+const isLoadedAtom = atom(false);
+const hasOpenSessionAtom = atom((get) => isSessionOpen(get(sessionAtom)));
+
+/** Runs syncTopics at launch, on foreground, after a session and after a language change. */
+export async function startTopicService(context: AppContext): Promise<void> {
+  const { clock, device, store } = context;
+  // The reconciliation starts a session that is due, and commits a solved one.
+  const syncAfterAlarms = async () => {
+    await reconcileAlarms(context);
+    await syncTopics(context);
+  };
+
+  device.subscribe(async (event) => {
+    if (event === "enteredForeground") {
+      await syncAfterAlarms();
+    }
+  });
+  store.sub(hasOpenSessionAtom, () => {
+    if (!store.get(hasOpenSessionAtom)) {
+      // This listener runs inside the engine's lock.
+      clock.startTimer(0, syncAfterAlarms);
+    }
+  });
+  store.sub(lessonLanguageAtom, () => syncTopics(context));
+  await syncAfterAlarms();
+}
+
+/**
+ * Downloads the chosen topics whose pack is missing, is in another lesson language,
+ * or is nearly used up and has a newer version. It never rejects, and does nothing
+ * during a session, so that a ring has the database to itself.
+ */
+export async function syncTopics(context: AppContext): Promise<void> {
+  const { store } = context;
+  if (
+    store.get(storageStatusAtom) !== "ready" ||
+    store.get(hasOpenSessionAtom)
+  ) {
+    return;
+  }
+  await runReported(context, "sync topics", async () => {
+    await loadTopicsOnce(context);
+    const topicIds = await findTopicIdsToCheck(context);
+    if (topicIds.length > 0) {
+      await refreshCatalog(context);
+    }
+    for (const topicId of topicIds) {
+      if (hasPackToDownload(context, topicId)) {
+        await downloadTopic(context, topicId);
+      }
+    }
+  });
+}
+
+async function loadTopicsOnce(context: AppContext): Promise<void> {
+  const { sqlDriver, store } = context;
+  if (!store.get(isLoadedAtom)) {
+    const [storedTopics] = await Promise.all([
+      selectStoredTopics(sqlDriver),
+      loadCachedCatalogs(context),
+    ]);
+    store.set(storedTopicsAtom, indexById(storedTopics));
+    store.set(isLoadedAtom, true);
+  }
+}
+
+async function findTopicIdsToCheck(context: AppContext): Promise<string[]> {
+  const { store } = context;
+  const topicIds: string[] = [];
+  for (const { topicId } of store.get(userTopicsAtom)) {
+    if (
+      !isTopicStored(context, topicId) ||
+      (await hasFewItemsLeft(context, topicId))
+    ) {
+      topicIds.push(topicId);
+    }
+  }
+  return topicIds;
+}
+
+/** Reads a bounded number of rows, whatever the size of the pack. */
+async function hasFewItemsLeft(
+  { sqlDriver, store }: AppContext,
+  topicId: string,
+): Promise<boolean> {
+  const candidates = await selectItemCandidates(sqlDriver, {
+    topicIds: [topicId],
+    difficulty: store.get(activeDifficultyAtom),
+    limit: PREFETCH_ITEM_COUNT + 1,
+  });
+  const unretired = candidates.filter(({ retiredAt }) => retiredAt === null);
+  return unretired.length <= PREFETCH_ITEM_COUNT;
+}
+
+function hasPackToDownload({ store }: AppContext, topicId: string): boolean {
+  const catalogTopic = store.get(catalogAtom).get(topicId);
+  return (
+    catalogTopic !== undefined &&
+    !isPackCurrent(
+      store.get(storedTopicsAtom).get(topicId),
+      catalogTopic,
+      store.get(lessonLanguageAtom),
+    )
+  );
+}

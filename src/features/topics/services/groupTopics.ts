@@ -1,0 +1,32 @@
+import { TOPIC_FIELDS } from "../../../core/api/topicSchemas";
+import { removeAccents } from "../../../core/i18n/removeAccents";
+import type { Topic, TopicField } from "../../../models/lesson";
+
+export interface TopicGroup {
+  field: TopicField;
+  topics: Topic[];
+}
+
+/** Groups the topics whose title or field name contains query, ignoring case and accents. */
+export function groupTopics(
+  topics: Topic[],
+  query: string,
+  getFieldName: (field: TopicField) => string,
+): TopicGroup[] {
+  const normalizedQuery = normalizeText(query.trim());
+  const matches = topics
+    .filter(({ title, field }) =>
+      [title, getFieldName(field)].some((text) =>
+        normalizeText(text).includes(normalizedQuery),
+      ),
+    )
+    .sort((first, second) => first.title.localeCompare(second.title));
+  return TOPIC_FIELDS.map((field) => ({
+    field,
+    topics: matches.filter((topic) => topic.field === field),
+  })).filter((group) => group.topics.length > 0);
+}
+
+function normalizeText(text: string): string {
+  return removeAccents(text.toLowerCase());
+}
