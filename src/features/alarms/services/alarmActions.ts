@@ -8,8 +8,8 @@ import { toIsoString } from "../../../core/time/localTime";
 import type { Alarm, AlarmDraft } from "../../../models/alarm";
 import { commitStatements } from "../../session/services/engineStorage";
 import { reconcileAlarms } from "../../session/services/reconcileAlarms";
-import { scheduleFromNow } from "./alarmOccurrences";
-import { assertAlarmFits } from "./alarmValidation";
+import { getKeptExclusions, scheduleFromNow } from "./alarmOccurrences";
+import { assertAlarmFits, parseAlarmDraft } from "./alarmValidation";
 
 // Every action stores its change before it shows, and rejects if it cannot.
 
@@ -21,28 +21,13 @@ export function saveAlarm(
 ): Promise<void> {
   return editAlarms(context, (alarms) => {
     const previous = alarms.find(({ id }) => id === alarmId);
-    const weekdays = [...draft.weekdays].sort();
-    const hasSameSchedule =
-      previous?.hour === draft.hour &&
-      previous.minute === draft.minute &&
-      previous.weekdays.join() === weekdays.join();
     return putAlarm(alarms, {
+      ...parseAlarmDraft(draft),
+      ...getKeptExclusions(previous, draft),
       id: alarmId,
-      hour: draft.hour,
-      minute: draft.minute,
-      weekdays,
-      label: draft.label.trim(),
-      sound: draft.sound,
-      topicId: draft.topicId,
-      questionCount: draft.questionCount,
-      returnMinutes: draft.returnMinutes,
       enabled: true,
       createdAt: previous?.createdAt ?? toIsoString(context.clock.getNowMs()),
       nextOccurrenceAt: null,
-      skippedOccurrenceAt: hasSameSchedule
-        ? previous.skippedOccurrenceAt
-        : null,
-      lastFiredAt: hasSameSchedule ? previous.lastFiredAt : null,
     });
   });
 }

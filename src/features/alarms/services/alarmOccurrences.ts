@@ -6,7 +6,7 @@ import {
   toLocalDateTime,
 } from "../../../core/time/localTime";
 import { getNextOccurrence } from "../../../core/time/occurrence";
-import type { Alarm } from "../../../models/alarm";
+import type { Alarm, AlarmSchedule } from "../../../models/alarm";
 
 /** The current instant and time zone, fixed for one computation. */
 export interface Moment {
@@ -19,12 +19,15 @@ export interface Occurrence {
   instantMs: number;
 }
 
+/** The occurrences of a schedule that must not ring. */
+type Exclusions = Pick<Alarm, "skippedOccurrenceAt" | "lastFiredAt">;
+
 /** Limits the search for past occurrences to the latest one on every weekday. */
 const MAX_LOOKBACK_MS = 8 * DAY_MS;
 
 /** Like getNextOccurrence, but passes over the skipped and the last fired one. */
 export function getNextRingTime(
-  alarm: Alarm,
+  alarm: AlarmSchedule & Exclusions,
   afterMs: number,
   getUtcOffsetMinutes: GetUtcOffsetMinutes,
 ): number {
@@ -36,6 +39,21 @@ export function getNextRingTime(
   return isExcluded
     ? getNextRingTime(alarm, instantMs, getUtcOffsetMinutes)
     : instantMs;
+}
+
+/** An edit keeps the exclusions of previous only if it keeps the schedule too. */
+export function getKeptExclusions(
+  previous: Alarm | undefined,
+  { hour, minute, weekdays }: AlarmSchedule,
+): Exclusions {
+  const hasSameSchedule =
+    previous?.hour === hour &&
+    previous.minute === minute &&
+    previous.weekdays.join() === [...weekdays].sort().join();
+  return {
+    skippedOccurrenceAt: hasSameSchedule ? previous.skippedOccurrenceAt : null,
+    lastFiredAt: hasSameSchedule ? previous.lastFiredAt : null,
+  };
 }
 
 /** Returns the first unconsumed occurrence of each enabled alarm, soonest first. */
@@ -108,6 +126,15 @@ export function scheduleFromNow(
   return isUnchanged
     ? alarm
     : { ...alarm, nextOccurrenceAt, skippedOccurrenceAt };
+}
+
+/** An enabled weekday alarm can skip one occurrence at a time. */
+export function canSkipNextRing(alarm: Alarm): boolean {
+  return (
+    alarm.enabled &&
+    alarm.weekdays.length > 0 &&
+    alarm.skippedOccurrenceAt === null
+  );
 }
 
 export function compareOccurrences(
