@@ -1,6 +1,7 @@
 import { expect, type Page, test } from "@playwright/test";
 
 import { type OpenOptions, openPreview } from "../e2e/support/preview";
+import { applyFontScale } from "./applyFontScale";
 
 const ANIMATION_DURATION_MS = 700;
 
@@ -18,31 +19,6 @@ async function emulateSafeArea(page: Page) {
   await session.send("Emulation.setSafeAreaInsetsOverride", {
     insets: isSmall ? { top: 20 } : { top: 47, bottom: 24 },
   });
-}
-
-/** The OS scales text, and a browser does not, so this enlarges every text but icons. */
-function applyFontScale(fontScale: number) {
-  const displayLimit = 1.3;
-  const scaledElements = [
-    ...document.querySelectorAll<HTMLElement>("[dir], input"),
-  ].map((element) => {
-    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    return {
-      element,
-      fontFamily,
-      fontSize: parseFloat(fontSize),
-      lineHeight: parseFloat(lineHeight),
-    };
-  });
-  for (const { element, fontFamily, fontSize, lineHeight } of scaledElements) {
-    if (!fontFamily.includes("Icons") && !element.dataset.isScaled) {
-      const scale =
-        fontSize >= 24 ? Math.min(fontScale, displayLimit) : fontScale;
-      element.dataset.isScaled = "true";
-      element.style.fontSize = `${fontSize * scale}px`;
-      element.style.lineHeight = `${lineHeight * scale}px`;
-    }
-  }
 }
 
 interface SceneOptions extends OpenOptions {

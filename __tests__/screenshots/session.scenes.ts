@@ -89,3 +89,66 @@ for (const { topicId, difficulty, kind } of QUESTION_SCENES) {
     },
   );
 }
+
+/** Returns the French pack with only its Hard item that has the most text. */
+async function fetchLongestLesson(topicId: string) {
+  const { topic, items } = keepQuestionKind(
+    await fetchPack(topicId, "fr"),
+    "gap",
+  );
+  const getLength = (item) => JSON.stringify({ ...item, questions: [] }).length;
+  const hardItems = items.filter(({ difficulty }) => difficulty === "hard");
+  hardItems.sort((first, second) => getLength(second) - getLength(first));
+  return { topic, items: hardItems.slice(0, 1) };
+}
+
+for (const fontScale of [1, 2]) {
+  defineScene(
+    `session-longest-french-x${fontScale}`,
+    async () => ({
+      locale: "fr-FR",
+      fontScale,
+      user: {
+        isPro: true,
+        settings: { difficulty: "hard", explainLang: "fr" },
+        packs: [await fetchLongestLesson("world-history")],
+        alarms: [{ label: "Rendez-vous chez le dentiste avec Léa" }],
+        solvedDays: [{ date: "2027-01-11" }],
+      },
+    }),
+    async (page, capture) => {
+      await fireNextAlarm(page);
+      await capture("0-ringing");
+      await pressButton(page, "Commencer la leçon");
+      await capture("1-term");
+      await leaveCard(page, 0);
+      await capture("2-meaning");
+      await leaveCard(page, 1);
+      await capture("3-example");
+      await pressButton(page, "Répondre");
+
+      const viewport = page.viewportSize()!;
+      await page.setViewportSize({
+        ...viewport,
+        height: Math.round(viewport.height * 0.6),
+      });
+      await capture("4-keyboard-open");
+      await page.setViewportSize(viewport);
+
+      await page
+        .getByRole("textbox")
+        .fill((await getCurrentQuestion(page)).answer);
+      await pressButton(page, "Vérifier");
+      await capture("5-solved");
+    },
+  );
+}
+
+defineScene("storage-failure", { user: {} }, async (page, capture) => {
+  await page.evaluate(() => {
+    window.phone.forceQuit();
+    window.phone.sqlDriver.failure = "all";
+  });
+  await pressButton(page, "Open Wakelore");
+  await capture("screen");
+});

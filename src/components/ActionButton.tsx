@@ -6,7 +6,7 @@ import {
 } from "react-native";
 import { useTheme } from "react-native-paper";
 
-import { RADIUS, SIZE, SPACE } from "../theme/tokens";
+import { DISPLAY_FONT_SCALE_LIMIT, RADIUS, SIZE, SPACE } from "../theme/tokens";
 import { AppIcon, type IconName } from "./AppIcon";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
@@ -55,6 +55,9 @@ export function ActionButton({
       {icon && !isLoading && <AppIcon name={icon} size={22} color={color} />}
       <AppText
         variant={isFilled ? "titleMedium" : "titleSmall"}
+        maxFontSizeMultiplier={
+          kind === "large" ? DISPLAY_FONT_SCALE_LIMIT : undefined
+        }
         style={[styles.label, kind === "large" && styles.largeLabel, { color }]}
       >
         {label}

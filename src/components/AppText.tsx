@@ -15,7 +15,7 @@ export function AppText({
   ...props
 }: AppTextProps) {
   const { colors } = useTheme();
-  const isLarge = /^(display|headline)/.test(variant);
+  const isLarge = /^(display|headline|titleLarge)/.test(variant);
   return (
     <Text
       variant={variant}

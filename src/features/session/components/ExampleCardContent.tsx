@@ -12,9 +12,8 @@ interface ExampleCardContentProps {
 }
 
 export function ExampleCardContent({ lesson }: ExampleCardContentProps) {
-  const { getExampleStyle } = useCardTypography(lesson);
+  const { exampleStyle, detailVariant } = useCardTypography(lesson);
   const { example, exampleSentence, exampleTranslation } = lesson.item;
-  const mainText = exampleSentence ?? example;
 
   return (
     <>
@@ -32,13 +31,15 @@ export function ExampleCardContent({ lesson }: ExampleCardContentProps) {
       )}
       <SubjectText
         lesson={lesson}
-        text={mainText}
+        text={exampleSentence ?? example}
         isTermHighlighted
         variant="headlineMedium"
-        style={getExampleStyle(mainText)}
+        style={exampleStyle}
       />
       {exampleTranslation !== null && (
-        <AppText tone="onSurfaceVariant">{exampleTranslation}</AppText>
+        <AppText variant={detailVariant} tone="onSurfaceVariant">
+          {exampleTranslation}
+        </AppText>
       )}
     </>
   );

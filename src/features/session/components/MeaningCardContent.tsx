@@ -16,7 +16,7 @@ interface MeaningCardContentProps {
 export function MeaningCardContent({ lesson }: MeaningCardContentProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { meaningStyle } = useCardTypography(lesson);
+  const { meaningStyle, detailVariant } = useCardTypography(lesson);
   const { term, meaning, preciseSense, note } = lesson.item;
 
   return (
@@ -32,7 +32,9 @@ export function MeaningCardContent({ lesson }: MeaningCardContentProps) {
         {meaning}
       </AppText>
       {preciseSense !== null && (
-        <AppText tone="onSurfaceVariant">{preciseSense}</AppText>
+        <AppText variant={detailVariant} tone="onSurfaceVariant">
+          {preciseSense}
+        </AppText>
       )}
       {note !== null && (
         <View

@@ -19,6 +19,7 @@ export function TermCardContent({ lesson }: TermCardContentProps) {
         lesson={lesson}
         text={lesson.item.term}
         variant="displaySmall"
+        allowFontScaling={false}
         style={[styles.term, termStyle]}
       />
     </View>

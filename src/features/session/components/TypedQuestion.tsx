@@ -1,13 +1,6 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Platform,
-  ScrollView,
-  StyleSheet,
-  Text,
-  TextInput,
-  View,
-} from "react-native";
+import { Platform, StyleSheet, Text, TextInput, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { ActionButton } from "../../../components/ActionButton";
@@ -114,11 +107,7 @@ export function TypedQuestion({
           ]}
         />
         {accentedLetters.length > 0 && (
-          <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="always"
-            contentContainerStyle={styles.letters}
-          >
+          <View style={styles.letters}>
             {accentedLetters.map((letter) => (
               <AnswerKey
                 key={letter}
@@ -127,7 +116,7 @@ export function TypedQuestion({
                 style={styles.letter}
               />
             ))}
-          </ScrollView>
+          </View>
         )}
         <ActionButton
           label={t("session.challenge.check")}
@@ -151,6 +140,12 @@ const styles = StyleSheet.create({
     fontSize: 17,
   },
   code: { fontFamily: FONT.code },
-  letters: { flexGrow: 1, gap: SPACE.xs - 1 },
-  letter: { flexGrow: 1, paddingHorizontal: 0 },
+  // Seven letters fit on a row of a 390 dp screen.
+  letters: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    gap: 3,
+  },
+  letter: { paddingHorizontal: 0 },
 });

@@ -15,14 +15,21 @@ export function useCardTypography({ topic, item }: SessionLesson) {
   const textWidth =
     (width - LESSON_CARD_INSET) / Math.min(fontScale, DISPLAY_FONT_SCALE_LIMIT);
   const isCompact = height < COMPACT_WINDOW_HEIGHT;
-  const maxSentenceSize = isCompact ? 21 : 28;
-  const splitWords = (text: string) =>
-    splitReading(text, topic).text.split(" ");
+  const maxSentenceSize = isCompact ? 20 : 28;
+
+  // Code breaks at its line ends, and Japanese after any character.
+  const proseSeparator = topic.subjectLang === "ja" ? "" : " ";
+  const exampleSeparator = topic.field === "code" ? "\n" : proseSeparator;
+  const example = splitReading(
+    item.exampleSentence ?? item.example,
+    topic,
+  ).text;
+  const term = splitReading(item.term, topic).text;
 
   return {
     termStyle: fitFontSize(
-      splitWords(item.term),
-      textWidth,
+      term.split(" "),
+      width - LESSON_CARD_INSET,
       isCompact ? 40 : 48,
     ),
     meaningStyle: fitFontSize(
@@ -30,13 +37,11 @@ export function useCardTypography({ topic, item }: SessionLesson) {
       textWidth,
       maxSentenceSize,
     ),
-    getExampleStyle: (text: string) =>
-      topic.field === "code"
-        ? fitFontSize(text.split("\n"), textWidth, maxSentenceSize)
-        : fitFontSize(
-            topic.subjectLang === "ja" ? [] : splitWords(text),
-            textWidth,
-            maxSentenceSize,
-          ),
-  };
+    exampleStyle: fitFontSize(
+      example.split(exampleSeparator),
+      textWidth,
+      maxSentenceSize,
+    ),
+    detailVariant: isCompact ? "bodyMedium" : "bodyLarge",
+  } as const;
 }

@@ -17,16 +17,18 @@ import { MINUTE_MS } from "../../../core/time/durations";
 import { useNowMs } from "../../../core/time/useNowMs";
 import { useTimeFormat } from "../../../core/time/useTimeFormat";
 import { ON_IMAGE_COLOR, ON_IMAGE_OVERLAY_COLOR } from "../../../theme/palette";
-import { SPACE } from "../../../theme/tokens";
+import { FONT, SPACE } from "../../../theme/tokens";
 import type { SessionStepProps } from "../components/sessionStepProps";
 import { getSessionDeadline } from "../services/getNextDeadline";
 import { startLesson } from "../services/sessionActions";
+
+const MAX_TIME_FONT_SIZE = 112;
 
 export function RingingScreen({ session, lesson }: SessionStepProps) {
   const { t } = useTranslation();
   const context = useAppContext();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const { formatDate, formatTime, getLocalDate, getTimeOfDay, getTimeParts } =
     useTimeFormat();
   const nowMs = useNowMs(MINUTE_MS);
@@ -47,14 +49,17 @@ export function RingingScreen({ session, lesson }: SessionStepProps) {
       <ScrollView
         contentContainerStyle={[styles.content, { paddingTop: height / 12 }]}
       >
-        <AppText style={[styles.text, styles.date]}>
+        <AppText variant="headlineSmall" style={[styles.text, styles.date]}>
           {formatDate(getLocalDate(nowMs), "weekdayAndDay")}
         </AppText>
         <AppText
           role="heading"
           variant="displayLarge"
           allowFontScaling={false}
-          style={styles.text}
+          style={[
+            styles.text,
+            { fontSize: Math.min(MAX_TIME_FONT_SIZE, width * 0.29) },
+          ]}
         >
           {getTimeParts(getTimeOfDay(nowMs)).digits}
         </AppText>
@@ -102,7 +107,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { alignItems: "center", paddingHorizontal: SPACE.lg },
   text: { color: ON_IMAGE_COLOR, textAlign: "center" },
-  date: { fontSize: 18 },
+  date: { fontFamily: FONT.regular, fontSize: 18 },
   label: { marginBottom: SPACE.md },
   summary: { flexDirection: "row" },
   footer: { gap: SPACE.md, padding: SPACE.lg },
