@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Platform } from "react-native";
 import Config from "react-native-config";
 
-import type { AppDependencies } from "../dependencies";
+import type { AppDependencies, CrashReporter } from "../dependencies";
 import { createAndroidAdapters } from "./android/createAndroidAdapters";
 import { audioPlayer } from "./audioPlayer";
 import { createCrashReporter } from "./crashReporter";
@@ -12,15 +12,16 @@ import { networkMonitor } from "./networkMonitor";
 import androidModule from "./specs/NativeAlarmSupportAndroid";
 import iosModule from "./specs/NativeAlarmSupportIOS";
 import { createSqlDriver } from "./sqlDriver";
-import { createSystemEvents, type SystemEvents } from "./systemEvents";
+import { createSystemEvents } from "./systemEvents";
 import { unavailableBilling } from "./unavailableBilling";
 
-function createOsAdapters(events: SystemEvents) {
+function createOsAdapters(crashReporter: CrashReporter) {
+  const events = createSystemEvents(crashReporter);
   if (androidModule) {
     return createAndroidAdapters(androidModule, events);
   }
   if (iosModule) {
-    return createIosAdapters(iosModule, events);
+    return createIosAdapters(iosModule, events, crashReporter);
   }
   throw new Error(`The AlarmSupport module is not linked on ${Platform.OS}.`);
 }
@@ -29,7 +30,7 @@ function createOsAdapters(events: SystemEvents) {
 export function createPhoneDependencies(): AppDependencies {
   const crashReporter = createCrashReporter();
   return {
-    ...createOsAdapters(createSystemEvents(crashReporter)),
+    ...createOsAdapters(crashReporter),
     // The native release builds fail unless this is an HTTPS URL.
     apiBaseUrl: Config.API_BASE_URL ?? "",
     audioPlayer,

@@ -1,4 +1,4 @@
-import type { Clock, SystemEvent } from "../../dependencies";
+import type { Clock, CrashReporter, SystemEvent } from "../../dependencies";
 import { forwardNotifeeEvents } from "../notifeeEvents";
 import type { Spec } from "../specs/NativeAlarmSupportIOS";
 import { forwardAppState, type SystemEvents } from "../systemEvents";
@@ -19,7 +19,7 @@ function createClock(native: Spec): Clock {
   };
 }
 
-export function createIosAdapters(native: Spec, events: SystemEvents) {
+export function createIosAdapters(native: Spec, events: SystemEvents, crashReporter: CrashReporter) {
   let activeEventCount = 0;
 
   async function emitInBackgroundTask(event: SystemEvent) {
@@ -38,7 +38,7 @@ export function createIosAdapters(native: Spec, events: SystemEvents) {
   return {
     clock: createClock(native),
     device: createDevice(native, events),
-    notifier: createNotifier(native),
+    notifier: createNotifier(native, crashReporter),
     permissions: createPermissions(native),
     triggerScheduler: createTriggerScheduler(native),
   };

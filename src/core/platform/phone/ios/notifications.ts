@@ -27,7 +27,8 @@ export function buildRingNotification(
         alert: false,
         badge: false,
         banner: false,
-        list: false,
+        // Only a listed notification counts as delivered.
+        list: true,
       },
     },
   };

@@ -1,32 +1,51 @@
-import notifee from "@notifee/react-native";
+import notifee, { type Notification } from "@notifee/react-native";
 
-import type { Notifier } from "../../dependencies";
+import type { CrashReporter, Notifier } from "../../dependencies";
 import { RING_DATA } from "../notifeeEvents";
 import type { Spec } from "../specs/NativeAlarmSupportIOS";
 import { buildRingNotification } from "./notifications";
 
 const FALLBACK_RING_ID = "fallbackRing";
 
+/** iOS plays a notification's sound once, for at most this long. */
+const REPEAT_INTERVAL_MS = 30_000;
+
 /** Playing audio keeps an iOS app alive, so no notification has to. */
-export function createNotifier(native: Spec): Notifier {
+export function createNotifier(native: Spec, crashReporter: CrashReporter): Notifier {
+  let repeatTimerId: ReturnType<typeof setTimeout> | undefined;
+
+  function repeatNotification(notification: Notification) {
+    repeatTimerId = setTimeout(() => {
+      repeatNotification(notification).catch((error: unknown) =>
+        crashReporter.reportError(error, "repeat fallback ring"),
+      );
+    }, REPEAT_INTERVAL_MS);
+    return notifee.displayNotification(notification);
+  }
+
+  function hideRing() {
+    clearTimeout(repeatTimerId);
+    return notifee.cancelDisplayedNotification(FALLBACK_RING_ID);
+  }
+
   return {
     async showRing(text, fallbackSound) {
+      await hideRing();
       if (!fallbackSound) {
         return;
       }
       const alarms = await native.getAlarms();
+      // Rejecting keeps the caller from dismissing it for a sound that silent mode mutes.
       if (alarms.some((alarm) => alarm.isAlerting)) {
-        return;
+        throw new Error("An AlarmKit alarm is already ringing.");
       }
-      await notifee.displayNotification({
-        ...buildRingNotification(text, fallbackSound, {
-          isAudibleInForeground: true,
-        }),
+      await repeatNotification({
+        ...buildRingNotification(text, fallbackSound, { isAudibleInForeground: true }),
         id: FALLBACK_RING_ID,
         data: RING_DATA,
       });
     },
-    hideRing: () => notifee.cancelDisplayedNotification(FALLBACK_RING_ID),
+    hideRing,
     async showSleep() {},
     async hideSleep() {},
     async showMissedAlarm({ title, body }) {
