@@ -1,3 +1,4 @@
+import { atom } from "jotai";
 import * as z from "zod/mini";
 
 import { userSettingsAtom } from "../../../atoms/settings";
@@ -12,6 +13,9 @@ import {
 } from "../../../models/settings";
 
 const SETTINGS_KEY = "settings";
+
+/** What a failed write reverts to. It differs from userSettingsAtom while a write is pending. */
+const storedSettingsAtom = atom(DEFAULT_USER_SETTINGS);
 
 /** Each invalid field falls back to its default, and the others are kept. */
 function createSettingsSchema(defaults: UserSettings) {
@@ -37,6 +41,7 @@ export async function loadUserSettings(context: AppContext): Promise<void> {
   };
   const schema = createSettingsSchema(defaults);
   const settings = await readStoredValue(context, SETTINGS_KEY, schema);
+  context.store.set(storedSettingsAtom, settings ?? defaults);
   context.store.set(userSettingsAtom, settings ?? defaults);
 }
 
@@ -45,13 +50,17 @@ export async function updateUserSettings(
   context: AppContext,
   changes: Partial<UserSettings>,
 ): Promise<void> {
-  const previousSettings = context.store.get(userSettingsAtom);
-  const settings = { ...previousSettings, ...changes };
-  context.store.set(userSettingsAtom, settings);
+  const { store } = context;
+  const settings = { ...store.get(userSettingsAtom), ...changes };
+  store.set(userSettingsAtom, settings);
   try {
     await writeStoredValue(context, SETTINGS_KEY, settings);
+    store.set(storedSettingsAtom, settings);
   } catch (error) {
-    context.store.set(userSettingsAtom, previousSettings);
+    // A later update writes every field again, and reverts them if it fails too.
+    if (store.get(userSettingsAtom) === settings) {
+      store.set(userSettingsAtom, store.get(storedSettingsAtom));
+    }
     throw error;
   }
 }

@@ -1,0 +1,139 @@
+/**
+ * Writes the licence list of the About screen: the direct dependencies, every package
+ * that Metro puts in a release bundle, and the fonts. The lock file's production
+ * packages would also include React Native's build tools, which do not ship.
+ */
+import { execFileSync } from "node:child_process";
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
+import path from "node:path";
+
+const OUTPUT_PATH = "src/generated/licences.json";
+const BUNDLE_DIRECTORY = "build/licences";
+const FONT_DIRECTORY = "assets/fonts";
+
+const PACKAGE_DIRECTORY = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
+const LICENCE_FILE_NAME = /^licen[cs]e(\.(md|txt))?$/i;
+const COPYRIGHT_LINE = /^[ \t]*Copyright (\(c\)|©|\d{4}).*$/gim;
+const TITLE_LINE = /^[#\s(]*(The )?MIT Licen[cs]e[ ()MIT:]*$/im;
+
+interface Work {
+  name: string;
+  /** An SPDX identifier. */
+  licence: string;
+  /** The copyright lines, or the author's name. */
+  notice: string;
+  /** The licence without the notice. Undefined if the work has no licence file. */
+  text?: string;
+}
+
+function readJson(filePath: string) {
+  return JSON.parse(readFileSync(filePath, "utf8"));
+}
+
+function listBundledPackageDirectories(platform: string): string[] {
+  const bundlePath = `${BUNDLE_DIRECTORY}/${platform}.js`;
+  execFileSync(process.execPath, [
+    "node_modules/react-native/cli.js",
+    "bundle",
+    `--platform=${platform}`,
+    "--dev=false",
+    "--minify=false",
+    "--entry-file=index.js",
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${bundlePath}.map`,
+  ]);
+  const sources: string[] = readJson(`${bundlePath}.map`).sources;
+  return sources.flatMap((source) => {
+    const relativePath = path.relative(".", source).replaceAll(path.sep, "/");
+    return PACKAGE_DIRECTORY.exec(relativePath)?.[0] ?? [];
+  });
+}
+
+/** Separates the notice, so that works share one text, and unwraps the paragraphs. */
+function readLicenceFile(filePath: string): Pick<Work, "notice" | "text"> {
+  const content = readFileSync(filePath, "utf8").replaceAll("\r", "");
+  return {
+    notice: (content.match(COPYRIGHT_LINE) ?? [])
+      .map((line) => line.trim())
+      .join("\n"),
+    text: content
+      .replace(COPYRIGHT_LINE, "")
+      .replace(TITLE_LINE, "")
+      .trim()
+      .split(/\n\s*\n/)
+      .map((paragraph) => paragraph.replace(/\s+/g, " ").trim())
+      .join("\n\n"),
+  };
+}
+
+function readPackage(directory: string): Work {
+  const { name, license, author } = readJson(`${directory}/package.json`);
+  const fileName = readdirSync(directory).find((entry) =>
+    LICENCE_FILE_NAME.test(entry),
+  );
+  return {
+    name,
+    licence: license,
+    notice: author?.name ?? author ?? "",
+    ...(fileName && readLicenceFile(`${directory}/${fileName}`)),
+  };
+}
+
+function readFonts(): Work[] {
+  const textFonts = readdirSync(FONT_DIRECTORY)
+    .filter((fileName) => fileName.endsWith("-OFL.txt"))
+    .map((fileName) => ({
+      name: path.basename(fileName, "-OFL.txt"),
+      licence: "OFL-1.1",
+      ...readLicenceFile(`${FONT_DIRECTORY}/${fileName}`),
+    }));
+  const iconFont = {
+    name: "Material Design Icons",
+    licence: "Apache-2.0",
+    notice: "Pictogrammers",
+  };
+  return [...textFonts, iconFont];
+}
+
+/** Returns the text that most works under the licence have. */
+function findCommonText(works: Work[], licence: string): string {
+  const texts = works.flatMap((work) =>
+    work.licence === licence && work.text ? work.text : [],
+  );
+  const countUses = (text: string) =>
+    texts.filter((other) => other === text).length;
+  const [commonText] = [...texts].sort(
+    (first, second) =>
+      countUses(second) - countUses(first) || second.length - first.length,
+  );
+  if (commonText === undefined) {
+    throw new Error(`No package has a text for the licence "${licence}"`);
+  }
+  return commonText;
+}
+
+mkdirSync(BUNDLE_DIRECTORY, { recursive: true });
+const packageDirectories = new Set([
+  ...Object.keys(readJson("package.json").dependencies).map(
+    (name) => `node_modules/${name}`,
+  ),
+  ...["android", "ios"].flatMap(listBundledPackageDirectories),
+]);
+const worksByName = new Map(
+  [...readFonts(), ...[...packageDirectories].sort().map(readPackage)].map(
+    (work) => [work.name, work],
+  ),
+);
+const sortedWorks = [...worksByName.values()].sort((first, second) =>
+  first.name < second.name ? -1 : 1,
+);
+
+const texts: string[] = [];
+const works = sortedWorks.map(({ text: ownText, ...work }) => {
+  const text = ownText ?? findCommonText(sortedWorks, work.licence);
+  if (!texts.includes(text)) {
+    texts.push(text);
+  }
+  return { ...work, textIndex: texts.indexOf(text) };
+});
+writeFileSync(OUTPUT_PATH, `${JSON.stringify({ works, texts }, null, 2)}\n`);

@@ -1,0 +1,26 @@
+import { removeAccents } from "../../../core/i18n/removeAccents";
+import type { LearnedItem } from "../../../models/progress";
+
+function normalizeSearchText(text: string): string {
+  return removeAccents(text.toLowerCase()).replaceAll("’", "'");
+}
+
+/**
+ * Returns a function that filters the items by term and meaning, ignoring case and
+ * accents. The items are normalized once, on the first query.
+ */
+export function createItemSearch(items: LearnedItem[]) {
+  let searchTexts: string[] | undefined;
+  return (query: string): LearnedItem[] => {
+    const normalizedQuery = normalizeSearchText(query.trim());
+    if (normalizedQuery === "") {
+      return items;
+    }
+    searchTexts ??= items.map(({ term, meaning }) =>
+      normalizeSearchText(`${term}\n${meaning}`),
+    );
+    return items.filter((_, index) =>
+      searchTexts?.[index]?.includes(normalizedQuery),
+    );
+  };
+}
