@@ -1,4 +1,4 @@
-import { act, render } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
 import type { FakePhone } from "../../dev/fakes/FakePhone";
 import { AppRoot } from "../../src/app/AppRoot";
@@ -7,4 +7,12 @@ import { AppRoot } from "../../src/app/AppRoot";
 export async function renderApp(phone: FakePhone) {
   render(<AppRoot context={await phone.openApp()} />);
   await act(async () => {});
+}
+
+export async function openTab(name: string) {
+  // Paper's tab bar ignores presses until it has been measured.
+  fireEvent(screen.getByTestId("bottom-navigation-bar"), "layout", {
+    nativeEvent: { layout: { width: 390, height: 80 } },
+  });
+  await act(async () => fireEvent.press(screen.getByRole("button", { name })));
 }
