@@ -43,7 +43,11 @@ export function ConfirmDialog({
           <AppText tone="onSurfaceVariant" style={styles.message}>
             {message}
           </AppText>
-          <ActionButton label={confirmLabel} onPress={onConfirm} />
+          <ActionButton
+            label={confirmLabel}
+            onPress={onConfirm}
+            style={cancelLabel === null && styles.singleButton}
+          />
           {cancelLabel !== null && (
             <ActionButton
               kind="text"
@@ -61,4 +65,5 @@ const styles = StyleSheet.create({
   dialog: { flexShrink: 1 },
   content: { gap: SPACE.sm, padding: SPACE.xl, paddingBottom: SPACE.md },
   message: { marginBottom: SPACE.md },
+  singleButton: { marginBottom: SPACE.md },
 });
