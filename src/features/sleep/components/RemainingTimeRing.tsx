@@ -66,7 +66,7 @@ export function RemainingTimeRing() {
           isStopped ? 0 : (100 * remainingMs) / Math.max(endMs - startedAtMs, 1)
         }
         tintColor={colors.secondary}
-        backgroundColor={colors.surfaceVariant}
+        backgroundColor={colors.secondaryContainer}
         childrenContainerStyle={{ backgroundColor: colors.surface }}
       >
         {() => (

@@ -11,7 +11,12 @@ import { isSleepActiveAtom } from "../sleepAtoms";
 import { SleepNotice } from "./SleepNotice";
 import { TimerPicker } from "./TimerPicker";
 
-export function SleepControls() {
+interface SleepControlsProps {
+  /** Puts the two controls on a line each, for large text. */
+  isStacked: boolean;
+}
+
+export function SleepControls({ isStacked }: SleepControlsProps) {
   const { t } = useTranslation();
   const context = useAppContext();
   const isActive = useAtomValue(isSleepActiveAtom);
@@ -19,7 +24,7 @@ export function SleepControls() {
   return (
     <>
       <SleepNotice />
-      <View style={styles.row}>
+      <View style={[styles.controls, !isStacked && styles.row]}>
         <TimerPicker />
         <ActionButton
           icon={isActive ? "stop" : "play"}
@@ -33,7 +38,7 @@ export function SleepControls() {
 }
 
 const styles = StyleSheet.create({
-  // With large text the two controls wrap onto a line each.
-  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
-  playButton: { flexGrow: 2, minWidth: 112, paddingHorizontal: SPACE.md },
+  controls: { gap: SPACE.sm },
+  row: { flexDirection: "row" },
+  playButton: { minWidth: "38%", paddingHorizontal: SPACE.md },
 });

@@ -12,7 +12,7 @@ export function SleepOffer() {
   return (
     <SurfaceCard style={styles.card}>
       <View style={styles.scene}>
-        <SunriseScene time="night" />
+        <SunriseScene time="night" sunX={76} sunY={38} sunDiameter={32} />
       </View>
       <View style={styles.texts}>
         <AppText role="heading" variant="titleLarge">

@@ -98,7 +98,7 @@ export function SoundTile({
           ) : (
             <AppIcon
               name={status === "failed" ? "refresh" : icon}
-              size={34}
+              size={Math.round(height * 0.44)}
               color={ON_IMAGE_COLOR}
             />
           )}

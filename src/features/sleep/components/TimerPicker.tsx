@@ -67,7 +67,8 @@ export function TimerPicker() {
 
 const styles = StyleSheet.create({
   button: {
-    flexGrow: 3,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.sm,

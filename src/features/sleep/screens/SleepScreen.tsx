@@ -2,6 +2,7 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useAtomValue, useSetAtom } from "jotai";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { limitsAtom, paywallRequestAtom } from "../../../atoms/subscription";
 import { ActionButton } from "../../../components/ActionButton";
@@ -16,12 +17,17 @@ import { VolumeSlider } from "../components/VolumeSlider";
 import { checkForSoundUpdates } from "../services/soundFiles";
 import { isSleepActiveAtom } from "../sleepAtoms";
 
+/** In dp at a font scale of 1. Below it, fixed controls would cover most of the screen. */
+const MIN_FOOTER_LAYOUT_HEIGHT = 520;
+
 export function SleepScreen() {
   const { t } = useTranslation();
   const context = useAppContext();
   const { canPlaySleepSounds } = useAtomValue(limitsAtom);
   const isActive = useAtomValue(isSleepActiveAtom);
   const setPaywallRequest = useSetAtom(paywallRequestAtom);
+  const { height, fontScale } = useWindowDimensions();
+  const hasFooterControls = height / fontScale >= MIN_FOOTER_LAYOUT_HEIGHT;
   // A sound that plays through a lapse of Pro keeps its volume and Stop controls.
   const isLocked = !canPlaySleepSounds && !isActive;
 
@@ -43,9 +49,14 @@ export function SleepScreen() {
     <ScreenLayout
       isTab
       header={<TabHeader title={t("common.tabs.sleep")} />}
-      footer={isLocked ? unlockButton : <SleepControls />}
+      footer={
+        isLocked
+          ? unlockButton
+          : hasFooterControls && <SleepControls isStacked={false} />
+      }
     >
       {isLocked ? <SleepOffer /> : <RemainingTimeRing />}
+      {!isLocked && !hasFooterControls && <SleepControls isStacked />}
       <SoundGrid />
       {!isLocked && <VolumeSlider />}
     </ScreenLayout>

@@ -1,0 +1,174 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import type { FakePhone } from "../../../dev/fakes/FakePhone";
+import { buildAlarmDraft, type UserSeed } from "../../../dev/seedUser";
+import { userSettingsAtom } from "../../../src/atoms/settings";
+import { paywallRequestAtom } from "../../../src/atoms/subscription";
+import { MINUTE_MS, SECOND_MS } from "../../../src/core/time/durations";
+import { saveAlarm } from "../../../src/features/alarms/services/alarmActions";
+import { selectMode } from "../../../src/features/sleep/services/sleepActions";
+import { openTab, renderApp } from "../../support/renderApp";
+import { createSleepPhone, getVolume, listAudibleSounds } from "./sleepPhone";
+
+async function press(role: "button" | "radio", name: string | RegExp) {
+  const element = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(element));
+}
+
+async function openSleepTab(seed: Partial<UserSeed> = {}) {
+  const setup = await createSleepPhone(seed);
+  await renderApp(setup.phone);
+  await openTab("Sleep");
+  return setup;
+}
+
+async function selectTimer(name: RegExp) {
+  await press("button", /^Timer/);
+  await press("radio", name);
+}
+
+async function pressPlay() {
+  await press("button", "Play");
+  await screen.findByText("left");
+}
+
+async function lapsePro(phone: FakePhone) {
+  phone.billing.lapse();
+  await act(() => phone.device.emit("enteredForeground"));
+}
+
+it("marks a selected sound as downloaded without playing it", async () => {
+  const { phone } = await openSleepTab();
+
+  await press("radio", "Ocean, not downloaded");
+
+  await waitFor(() => expect(screen.getByLabelText("Ocean")).toBeChecked());
+  expect(listAudibleSounds(phone)).toEqual([]);
+});
+
+it("counts the remaining time down", async () => {
+  const { phone } = await openSleepTab();
+  await selectTimer(/15 min/);
+  await pressPlay();
+
+  await act(() => phone.clock.advanceBy(2 * MINUTE_MS + 50 * SECOND_MS));
+
+  expect(screen.getByRole("timer")).toHaveTextContent("Rain12:10left");
+});
+
+it("stops the sound with Stop", async () => {
+  const { phone } = await openSleepTab();
+  await pressPlay();
+
+  await press("button", "Stop");
+
+  expect(listAudibleSounds(phone)).toEqual([]);
+  expect(screen.getByRole("button", { name: "Play" })).toBeOnTheScreen();
+});
+
+it("applies the volume at once and keeps it for the next launch", async () => {
+  const { phone } = await openSleepTab();
+  await pressPlay();
+
+  await act(async () =>
+    fireEvent(screen.getByLabelText("Volume"), "valueChange", 30),
+  );
+
+  expect(getVolume(phone)).toBe(0.3);
+  screen.unmount();
+  phone.forceQuit();
+  expect((await phone.openApp()).store.get(userSettingsAtom).sleepVolume).toBe(
+    0.3,
+  );
+});
+
+it("shows the awaited alarm and follows its edits", async () => {
+  const { context } = await openSleepTab({ alarms: [{ hour: 7 }] });
+  await selectTimer(/Until alarm/);
+
+  await act(() =>
+    saveAlarm(
+      context,
+      buildAlarmDraft({ hour: 5, label: "Flight" }),
+      "alarm-0",
+    ),
+  );
+
+  expect(
+    screen.getByText("Stops for your alarm, Tue 5:00 AM · Flight"),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole("timer")).toHaveTextContent(/23:00:00/);
+});
+
+it("explains the until-alarm timer when no alarm is set", async () => {
+  const { context } = await openSleepTab();
+
+  await act(() => selectMode(context, "untilAlarm"));
+
+  expect(
+    screen.getByText("No alarm is set, so the sound stops after 1 hour."),
+  ).toBeOnTheScreen();
+});
+
+it("downloads with Retry after a failure", async () => {
+  const { phone } = await openSleepTab();
+  phone.isOnline = false;
+  await press("radio", /^Forest/);
+  await screen.findByText("Forest wasn't downloaded. No connection.");
+  phone.isOnline = true;
+
+  await press("button", "Retry");
+
+  expect(await screen.findByLabelText("Forest")).toBeOnTheScreen();
+});
+
+it("says that a sound could not start", async () => {
+  const { phone } = await openSleepTab();
+  phone.audioPlayer.isBroken = true;
+
+  await press("button", "Play");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(/interrupted/);
+});
+
+it("stops, reports and explains a playback error", async () => {
+  const { phone } = await openSleepTab();
+  await pressPlay();
+
+  act(() =>
+    phone.audioPlayer.playingSounds[0].onError(new Error("Decoder failed")),
+  );
+
+  expect(screen.getByRole("alert")).toHaveTextContent(/interrupted/);
+  expect(phone.reportedErrors).toMatchObject([
+    { operation: "play sleep sound" },
+  ]);
+  expect([listAudibleSounds(phone), phone.notifier.sleep]).toEqual([[], null]);
+});
+
+it.each([
+  ["button", "Unlock with Pro"],
+  ["radio", "Rain, needs Pro"],
+] as const)(
+  "opens the paywall for a free user from the %s %s",
+  async (role, name) => {
+    const { context } = await openSleepTab({ isPro: false });
+
+    await press(role, name);
+
+    expect(context.store.get(paywallRequestAtom)?.feature).toBe("sleep");
+  },
+);
+
+it("plays on through a lapse of Pro, and locks once stopped", async () => {
+  const { phone } = await openSleepTab();
+  await pressPlay();
+
+  await lapsePro(phone);
+  expect(listAudibleSounds(phone)).toEqual(["rain"]);
+
+  await press("button", "Stop");
+  expect(
+    screen.getByRole("button", { name: "Unlock with Pro" }),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,219 @@
+import { paywallRequestAtom } from "../../../src/atoms/subscription";
+import { DAY_MS, MINUTE_MS } from "../../../src/core/time/durations";
+import {
+  selectSound,
+  startSleep,
+} from "../../../src/features/sleep/services/sleepActions";
+import { stopSleep } from "../../../src/features/sleep/services/sleepPlayer";
+import { sleepSelectionAtom } from "../../../src/features/sleep/sleepAtoms";
+import { DEFAULT_RING_SOUND } from "../../../src/models/alarm";
+import { advanceTo, solveSession } from "../../support/phone";
+import {
+  createSleepPhone,
+  getSleepState,
+  listAudibleSounds,
+  playSleepSound,
+} from "./sleepPhone";
+
+describe("an alarm", () => {
+  it.each(["60m", "untilAlarm"] as const)(
+    "stops a sound with the %s timer",
+    async (mode) => {
+      const { phone } = await createSleepPhone({
+        alarms: [{ hour: 6, minute: 30 }],
+      });
+      await playSleepSound(phone, "ocean", mode);
+      await phone.leaveApp();
+
+      await advanceTo(phone, "2027-01-11T06:30:00Z");
+
+      expect(listAudibleSounds(phone)).toEqual([DEFAULT_RING_SOUND]);
+      expect(phone.notifier.sleep).toBeNull();
+    },
+  );
+
+  it("stops a sound mid-fade", async () => {
+    const { phone } = await createSleepPhone({
+      alarms: [{ hour: 6, minute: 16 }],
+    });
+    await advanceTo(phone, "2027-01-11T06:00:55Z");
+    await playSleepSound(phone, "rain");
+    await advanceTo(phone, "2027-01-11T06:15:59Z");
+    expect(getSleepState(phone)).toBe("fading");
+
+    await advanceTo(phone, "2027-01-11T06:16:00Z");
+
+    expect(listAudibleSounds(phone)).toEqual([DEFAULT_RING_SOUND]);
+  });
+
+  it("cancels a sound that is still downloading", async () => {
+    const { phone, context, server } = await createSleepPhone({
+      alarms: [{ hour: 6, minute: 1 }],
+    });
+    await advanceTo(phone, "2027-01-11T06:00:59Z");
+    server.setFault({ type: "delay", delayMs: 200 }, /^\/sounds/);
+    const start = startSleep(context);
+
+    await advanceTo(phone, "2027-01-11T06:01:00Z");
+    await start;
+
+    expect(listAudibleSounds(phone)).toEqual([DEFAULT_RING_SOUND]);
+  });
+
+  it("rings although the sleep sound cannot be stopped", async () => {
+    const { phone } = await createSleepPhone({
+      alarms: [{ hour: 6, minute: 5 }],
+    });
+    jest.spyOn(phone.audioPlayer, "playFile").mockResolvedValue({
+      setVolume: () => {},
+      stop: () => {
+        throw new Error("The player is released");
+      },
+    });
+    await playSleepSound(phone, "rain");
+
+    await advanceTo(phone, "2027-01-11T06:05:00Z");
+
+    expect(listAudibleSounds(phone)).toEqual([DEFAULT_RING_SOUND]);
+  });
+
+  it("keeps a sound from starting while it waits to return", async () => {
+    const { phone, context } = await createSleepPhone({ alarms: [{}] });
+    await advanceTo(phone, "2027-01-11T07:00:00Z");
+    await phone.pressVolumeKey();
+
+    await startSleep(context);
+
+    expect(listAudibleSounds(phone)).toEqual([]);
+  });
+
+  it("leaves the sound stopped once it is solved", async () => {
+    const { phone } = await createSleepPhone({
+      alarms: [{ hour: 6, minute: 5 }],
+    });
+    await playSleepSound(phone, "rain");
+    await advanceTo(phone, "2027-01-11T06:05:00Z");
+
+    await solveSession(phone);
+
+    expect(listAudibleSounds(phone)).toEqual([]);
+  });
+});
+
+describe("the notification", () => {
+  it("names the sound and the time of the fade", async () => {
+    const { phone } = await createSleepPhone();
+
+    await playSleepSound(phone, "brown-noise");
+
+    expect(phone.notifier.sleep).toEqual({
+      title: "Brown noise",
+      body: "Fades out at 6:15 AM",
+    });
+  });
+
+  it("is not posted again on each step of the fade", async () => {
+    const { phone } = await createSleepPhone();
+    const showSleep = jest.spyOn(phone.notifier, "showSleep");
+    await playSleepSound(phone, "rain");
+
+    await phone.clock.advanceBy(16 * MINUTE_MS);
+
+    expect(showSleep).toHaveBeenCalledTimes(1);
+  });
+
+  it("stops the sound with its Stop action", async () => {
+    const { phone } = await createSleepPhone();
+    await playSleepSound(phone, "rain");
+
+    await phone.device.emit("sleepStopPressed");
+
+    expect([listAudibleSounds(phone), phone.notifier.sleep]).toEqual([
+      [],
+      null,
+    ]);
+  });
+
+  it("does not keep the sound from playing when the OS refuses it", async () => {
+    const { phone } = await createSleepPhone();
+    jest
+      .spyOn(phone.notifier, "showSleep")
+      .mockRejectedValue(new Error("Not allowed"));
+
+    await playSleepSound(phone, "rain");
+
+    expect(listAudibleSounds(phone)).toEqual(["rain"]);
+  });
+});
+
+describe("overlapping actions", () => {
+  it("play only the last selected sound", async () => {
+    const { phone, context, server } = await createSleepPhone();
+    await playSleepSound(phone, "rain");
+    server.setFault({ type: "delay", delayMs: 200 }, /forest/);
+
+    await Promise.all([
+      selectSound(context, "forest"),
+      selectSound(context, "fan"),
+    ]);
+
+    expect(listAudibleSounds(phone)).toEqual(["fan"]);
+  });
+
+  it("release a sound that finishes loading after Stop", async () => {
+    const { phone, context } = await createSleepPhone();
+    const { audioPlayer } = phone;
+    const playFile = audioPlayer.playFile.bind(audioPlayer);
+    jest.spyOn(audioPlayer, "playFile").mockImplementation((path, options) => {
+      stopSleep(context);
+      return playFile(path, options);
+    });
+
+    await startSleep(context);
+
+    expect(listAudibleSounds(phone)).toEqual([]);
+  });
+});
+
+describe("a relaunch", () => {
+  it("is stopped although a sound was playing yesterday", async () => {
+    const { phone } = await createSleepPhone();
+    await playSleepSound(phone, "rain");
+    phone.forceQuit();
+    await phone.clock.advanceBy(DAY_MS);
+
+    await phone.openApp();
+
+    expect([getSleepState(phone), listAudibleSounds(phone)]).toEqual([
+      "stopped",
+      [],
+    ]);
+  });
+
+  it("keeps the selected sound and timer", async () => {
+    const { phone } = await createSleepPhone();
+    await playSleepSound(phone, "fan", "untilAlarm");
+    phone.forceQuit();
+
+    const { store } = await phone.openApp();
+
+    expect(store.get(sleepSelectionAtom)).toEqual({
+      soundId: "fan",
+      mode: "untilAlarm",
+    });
+  });
+});
+
+describe("a free user", () => {
+  it("gets the paywall and no download", async () => {
+    const { phone, context } = await createSleepPhone({ isPro: false });
+
+    await startSleep(context);
+
+    expect(context.store.get(paywallRequestAtom)?.feature).toBe("sleep");
+    expect([listAudibleSounds(phone), phone.fileStore.files.size]).toEqual([
+      [],
+      0,
+    ]);
+  });
+});
