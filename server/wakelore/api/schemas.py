@@ -23,6 +23,7 @@ class TopicIdSchema(CamelCaseSchema):
     topic_id = fields.String(
         required=True,
         validate=[validate.Length(max=MAX_SLUG_LENGTH), validate.Regexp(f"^{SLUG_PATTERN}$")],
+        metadata={"examples": ["spanish"]},
     )
 
 

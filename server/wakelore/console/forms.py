@@ -2,7 +2,7 @@
 
 from flask_wtf import FlaskForm
 from flask_wtf.file import FileAllowed, FileField, FileRequired, FileSize
-from wtforms import EmailField, PasswordField, SelectField, StringField
+from wtforms import EmailField, PasswordField, SelectChoice, SelectField, StringField
 from wtforms.validators import (
     Email,
     EqualTo,
@@ -116,12 +116,14 @@ class TopicForm(TitlesForm):
         filters=[_strip_text],
         description="For example world-history. It cannot be changed later.",
     )
-    field = SelectField("Field", choices=[(item.value, item.capitalize()) for item in TopicField])
+    field = SelectField(
+        "Field", choices=[SelectChoice(item.value, item.capitalize()) for item in TopicField]
+    )
     subject_lang = SelectField(
         "Language of the terms",
         choices=[
-            ("", "The same as the lessons"),
-            *((code, language.name) for code, language in SUBJECT_LANGUAGES.items()),
+            SelectChoice("", "The same as the lessons"),
+            *(SelectChoice(code, language.name) for code, language in SUBJECT_LANGUAGES.items()),
         ],
         description="For a language topic, the language it teaches. For code, English.",
     )

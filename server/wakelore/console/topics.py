@@ -5,6 +5,7 @@ from flask.typing import ResponseReturnValue
 from flask_login import current_user
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
+from wtforms import SelectChoice
 
 from wakelore.console.forms import ImportForm, TitlesForm, TopicForm
 from wakelore.console.pagination import select_page
@@ -57,7 +58,9 @@ def show_topic(topic_id: str) -> ResponseReturnValue:
     topic = db.get_or_404(Topic, topic_id)
     languages = {code: item for code, item in LESSON_LANGUAGES.items() if code in topic.titles}
     form = ImportForm()
-    form.explain_lang.choices = [(code, language.name) for code, language in languages.items()]
+    form.explain_lang.choices = [
+        SelectChoice(code, language.name) for code, language in languages.items()
+    ]
     if form.validate_on_submit():
         started = start_import(topic, form.explain_lang.data, form.file.data, current_user.email)
         return redirect(url_for("console.imports.show_import", import_id=started.id))

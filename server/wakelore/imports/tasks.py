@@ -10,7 +10,7 @@ from wakelore.imports.progress import ProgressReporter, SupersededAttemptError
 from wakelore.models import ImportState
 from wakelore.publishing.columns import convert_to_cells
 from wakelore.publishing.csv_format import read_csv_grid
-from wakelore.publishing.lesson import InvalidFileError, create_edition
+from wakelore.publishing.lesson import InvalidFileError, Problem, create_edition
 from wakelore.publishing.table import extract_rows
 from wakelore.publishing.validation import validate_rows
 from wakelore.publishing.xlsx_format import read_xlsx_grid
@@ -41,8 +41,15 @@ def _check_file(reporter: ProgressReporter) -> None:
         reporter.report(row_count=len(rows))
         lessons = validate_rows(reporter.track(rows, "checked_row_count"), edition)
     except InvalidFileError as error:
-        reporter.report(state=ImportState.INVALID, problems=list(map(asdict, error.problems)))
+        reporter.report(
+            state=ImportState.INVALID, problems=list(map(_serialize_problem, error.problems))
+        )
     else:
         cells = list(map(convert_to_cells, lessons))
         reporter.report(state=ImportState.READY, checked_row_count=len(rows), rows=cells)
     path.unlink()
+
+
+def _serialize_problem(problem: Problem) -> dict[str, object]:
+    # A message can quote a cell, and JSONB cannot store NUL.
+    return asdict(problem) | {"message": problem.message.replace("\0", "\N{SYMBOL FOR NULL}")}

@@ -14,6 +14,9 @@ HEADER_SEARCH_ROW_COUNT = 20
 
 _COLUMN_NAMES_BY_KEY = {name.lower(): name for name in COLUMN_NAMES}
 
+# The lesson column's name at each labelled index, or None for a column that is ignored.
+Header = dict[int, str | None]
+
 
 @dataclass(frozen=True, slots=True)
 class Row:
@@ -32,18 +35,18 @@ def extract_rows(grid: Iterable[Sequence[str]]) -> list[Row]:
     rows: list[Row] = []
     problems: list[Problem] = []
     for number, values in numbered_rows:
-        if not any(value.strip() for value in values):
+        texts = {index: _clean_cell(value) for index, value in enumerate(values) if value.strip()}
+        if not texts:
             continue
         if len(rows) == MAX_ROW_COUNT:
             raise InvalidFileError(
                 Problem(f"The file has more than {MAX_ROW_COUNT:,} rows. Split the topic in two.")
             )
-        cells = dict.fromkeys(COLUMN_NAMES, "")
-        cells.update((header[i], _clean_cell(v)) for i, v in enumerate(values) if i in header)
-        rows.append(Row(number, cells))
-        if extra := next((v for i, v in enumerate(values) if i not in header and v.strip()), None):
+        cells = {name: texts.get(index, "") for index, name in header.items() if name}
+        rows.append(Row(number, dict.fromkeys(COLUMN_NAMES, "") | cells))
+        if unlabelled_indexes := texts.keys() - header.keys():
             message = (
-                f"“{extra[:40]}” is in a column without a header. "
+                f"“{texts[min(unlabelled_indexes)][:40]}” is in a column without a header. "
                 "Remove it, or put quotes around the cell that contains the separator."
             )
             problems.append(Problem(message, number))
@@ -52,8 +55,8 @@ def extract_rows(grid: Iterable[Sequence[str]]) -> list[Row]:
     return rows
 
 
-def _read_header(numbered_rows: Iterator[tuple[int, Sequence[str]]]) -> dict[int, str]:
-    """Consume numbered_rows up to the header and return the column names by index."""
+def _read_header(numbered_rows: Iterator[tuple[int, Sequence[str]]]) -> Header:
+    """Consume numbered_rows up to and including the header."""
     for number, values in islice(numbered_rows, HEADER_SEARCH_ROW_COUNT):
         if is_header(values):
             return _parse_header(number, values)
@@ -65,23 +68,17 @@ def _read_header(numbered_rows: Iterator[tuple[int, Sequence[str]]]) -> dict[int
     )
 
 
-def _parse_header(row_number: int, values: Sequence[str]) -> dict[int, str]:
-    header: dict[int, str] = {}
+def _parse_header(row_number: int, values: Sequence[str]) -> Header:
+    header = {index: _get_column_name(value) for index, value in enumerate(values) if value.strip()}
+    names = list(header.values())
     problems: list[Problem] = []
-    for index, value in enumerate(values):
-        name = _get_column_name(value)
-        if name in header.values():
-            problems.append(Problem("The header has this column twice.", row_number, name))
-        elif name:
-            header[index] = name
-        elif value.strip():
-            message = f"“{value.strip()[:40]}” is not a lesson column. Rename or remove it."
-            problems.append(Problem(message, row_number))
-    problems += [
-        Problem("The header lacks this column.", row_number, column.name)
-        for column in COLUMNS
-        if column.is_required and column.name not in header.values()
-    ]
+    for column in COLUMNS:
+        count = names.count(column.name)
+        if count > 1:
+            problems.append(Problem("The header has this column twice.", row_number, column.name))
+        # Beside an unknown label, a missing optional column may be a misspelling of it.
+        elif count == 0 and (column.is_required or None in names):
+            problems.append(Problem("The header lacks this column.", row_number, column.name))
     if problems:
         raise InvalidFileError(*problems)
     return header

@@ -23,6 +23,8 @@ DISTRACTOR_COUNT = 3
 MAX_ACCEPTED_ANSWER_COUNT = 20
 MAX_CODE_LINE_COUNT = 3
 MAX_CODE_LINE_LENGTH = 36
+# The app's answer checker treats these as ASCII quotes and a space.
+ASCII_EQUIVALENTS = "‘’“”\u00a0"
 
 # A column name and a message.
 CellError = tuple[str, str]
@@ -140,7 +142,8 @@ def _check_answers(lesson: Lesson, edition: TopicEdition) -> Iterator[CellError]
     untypable = sorted(
         character
         for character in set(answers[0].lower())
-        if not character.isascii() and character not in language.accented_letters
+        if not character.isascii()
+        and character not in language.accented_letters + ASCII_EQUIVALENTS
     )
     if untypable and not language.is_romanized:
         yield "term", f"“{' '.join(untypable)}” is not on the app’s {language.name} keyboard."
