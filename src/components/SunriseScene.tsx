@@ -35,6 +35,9 @@ const STARS = Array.from({ length: 30 }, (_, index) => ({
   opacity: 0.3 + (index % 4) * 0.15,
 }));
 
+/** A star among a banner's text would read as punctuation. */
+const BANNER_STARS = STARS.filter(({ x, y }) => x > 70 || y < 12);
+
 interface SunriseSceneProps {
   time?: keyof typeof SCENE_COLORS;
   /** The top of the hills, as a percentage of the height. */
@@ -94,16 +97,18 @@ export function SunriseScene({
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
         {time !== "morning" &&
-          STARS.map(({ x, y, radius, opacity }) => (
-            <Circle
-              key={x}
-              cx={`${x}%`}
-              cy={`${(y * horizon) / 100}%`}
-              r={radius}
-              fill={ON_IMAGE_COLOR}
-              opacity={opacity}
-            />
-          ))}
+          (time === "night" ? BANNER_STARS : STARS).map(
+            ({ x, y, radius, opacity }) => (
+              <Circle
+                key={x}
+                cx={`${x}%`}
+                cy={`${(y * horizon) / 100}%`}
+                r={radius}
+                fill={ON_IMAGE_COLOR}
+                opacity={opacity}
+              />
+            ),
+          )}
       </Svg>
 
       <Animated.View
