@@ -24,6 +24,7 @@ import {
   SIZE,
   SPACE,
 } from "../../../theme/tokens";
+import { useIsKeyboardVisible } from "../hooks/useIsKeyboardVisible";
 import type { StepProps } from "./stepProps";
 
 /** Below the status bar. */
@@ -34,7 +35,7 @@ interface OnboardingLayoutProps extends StepProps {
   message?: string;
   /** Shown above the button. */
   footnote?: string;
-  /** Shortens the scene, to leave room for a list and the keyboard. */
+  /** Shortens the scene, to leave room for a list. */
   hasList?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
@@ -60,6 +61,8 @@ export function OnboardingLayout({
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const sceneHeight = SCENE_HEIGHTS[isCompact || hasList ? "short" : "tall"];
   const canGoBack = step > 1;
+  // On a small phone, the keyboard leaves room only for the search and its results.
+  const hasIntroduction = !useIsKeyboardVisible();
 
   useBackButton(onBack, canGoBack);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
@@ -115,18 +118,20 @@ export function OnboardingLayout({
   );
 
   return (
-    <ScreenLayout header={header} footer={footer}>
-      <View style={styles.texts}>
-        <AppText
-          role="heading"
-          variant={isCompact ? "headlineSmall" : "headlineLarge"}
-        >
-          {title}
-        </AppText>
-        {message !== undefined && (
-          <AppText tone="onSurfaceVariant">{message}</AppText>
-        )}
-      </View>
+    <ScreenLayout header={hasIntroduction && header} footer={footer}>
+      {hasIntroduction && (
+        <View style={styles.texts}>
+          <AppText
+            role="heading"
+            variant={isCompact ? "headlineSmall" : "headlineLarge"}
+          >
+            {title}
+          </AppText>
+          {message !== undefined && (
+            <AppText tone="onSurfaceVariant">{message}</AppText>
+          )}
+        </View>
+      )}
       {children}
     </ScreenLayout>
   );

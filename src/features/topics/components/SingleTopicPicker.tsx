@@ -1,4 +1,5 @@
 import { useAtomValue } from "jotai";
+import { Keyboard } from "react-native";
 
 import { catalogAtom } from "../../../atoms/topics";
 import { useAppContext } from "../../../core/appContext";
@@ -32,6 +33,7 @@ export function SingleTopicPicker({
           status={getStatus(topic.id)}
           isChecked={topic.id === selectedTopicId}
           onPress={() => {
+            Keyboard.dismiss();
             onSelect(topic.id);
             void ensureTopicStored(context, topic.id);
           }}

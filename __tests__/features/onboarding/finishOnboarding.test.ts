@@ -1,0 +1,50 @@
+import { buildAlarmDraft } from "../../../dev/seedUser";
+import { userSettingsAtom } from "../../../src/atoms/settings";
+import { getStarterContent } from "../../../src/core/starterContent";
+import { saveAlarm } from "../../../src/features/alarms/services/alarmActions";
+import { finishOnboarding } from "../../../src/features/onboarding/services/finishOnboarding";
+import {
+  advanceTo,
+  createPhone,
+  getSession,
+  startFixtureServer,
+} from "../../support/phone";
+import { readStoredItems, SPANISH } from "../topics/topicPhone";
+
+it("rings on the starter pack after a first launch with no network", async () => {
+  const phone = await createPhone();
+  const context = await phone.openApp();
+  await finishOnboarding(context, "spanish");
+  await saveAlarm(context, buildAlarmDraft());
+
+  await advanceTo(phone, "2027-01-11T07:00:00Z");
+
+  expect(getStarterContent("en").pack.items).toContainEqual(
+    getSession(phone)?.lessons[0]?.item,
+  );
+});
+
+it("fetches the pack when the app is next opened with a network", async () => {
+  const { server, apiBaseUrl } = await startFixtureServer();
+  server.packs = [SPANISH];
+  const phone = await createPhone({ apiBaseUrl });
+  phone.isOnline = false;
+  await finishOnboarding(await phone.openApp(), "spanish");
+  await phone.leaveApp();
+  phone.isOnline = true;
+
+  await phone.openApp();
+
+  expect(await readStoredItems(phone, "spanish")).toEqual(SPANISH.items);
+});
+
+it("completes even if the permission request throws", async () => {
+  const phone = await createPhone();
+  const context = await phone.openApp();
+  phone.permissions.requestAlarmPermissions = () =>
+    Promise.reject(new Error("No activity is attached"));
+
+  await finishOnboarding(context, "spanish");
+
+  expect(context.store.get(userSettingsAtom).hasCompletedOnboarding).toBe(true);
+});

@@ -1,0 +1,38 @@
+import { groupTopics } from "../../../src/features/topics/services/groupTopics";
+import { buildTopic } from "../../support/builders";
+
+const TOPICS = [
+  buildTopic({ title: "Géographie", field: "geography" }),
+  buildTopic({ title: "Python", field: "code" }),
+  buildTopic({ title: "Japonais" }),
+  buildTopic({ title: "Allemand" }),
+];
+
+function findTitles(query: string) {
+  return groupTopics(TOPICS, query, (field) => field).map(({ topics }) =>
+    topics.map(({ title }) => title),
+  );
+}
+
+it("groups by field, and sorts each group by title", () => {
+  expect(findTitles("")).toEqual([
+    ["Allemand", "Japonais"],
+    ["Python"],
+    ["Géographie"],
+  ]);
+});
+
+it.each(["geographie", "GÉOGRAPHIE", " ge\u0301ographie "])(
+  "ignores case, accents and outer spaces in %j",
+  (query) => {
+    expect(findTitles(query)).toEqual([["Géographie"]]);
+  },
+);
+
+it("matches the name of the field", () => {
+  expect(findTitles("code")).toEqual([["Python"]]);
+});
+
+it("treats pattern syntax as text", () => {
+  expect(findTitles(".*")).toEqual([]);
+});

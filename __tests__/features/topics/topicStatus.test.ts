@@ -1,0 +1,49 @@
+import {
+  getTopicStatus,
+  type TopicFacts,
+} from "../../../src/features/topics/services/topicStatus";
+import { buildTopic } from "../../support/builders";
+
+const catalogTopic = {
+  ...buildTopic(),
+  itemCounts: { easy: 30, normal: 20, hard: 10 },
+};
+
+const READY_FACTS: TopicFacts = {
+  isChosen: true,
+  isReadOnly: false,
+  catalogTopic,
+  storedTopic: { ...buildTopic(), explainLang: "en" },
+  download: undefined,
+  unretiredCount: 5,
+  explainLang: "en",
+  difficulty: "normal",
+};
+
+it.each<[string, string, Partial<TopicFacts>]>([
+  ["missing", "it is chosen but not stored", { storedTopic: undefined }],
+  ["outdated", "it is stored in another language", { explainLang: "fr" }],
+  [
+    "unavailable",
+    "the lesson language does not offer it",
+    { explainLang: "es", catalogTopic: undefined },
+  ],
+  [
+    "ready",
+    "it is stored but absent from the bundled catalog",
+    { catalogTopic: undefined },
+  ],
+  [
+    "outdated",
+    "it is complete and has a newer version",
+    { unretiredCount: 0, catalogTopic: { ...catalogTopic, packVersion: 2 } },
+  ],
+])("is %s when %s", (state, _, facts) => {
+  expect(getTopicStatus({ ...READY_FACTS, ...facts }).state).toBe(state);
+});
+
+it("counts an offered topic's items at the user's level", () => {
+  const facts = { ...READY_FACTS, isChosen: false, storedTopic: undefined };
+
+  expect(getTopicStatus(facts)).toEqual({ state: "offered", itemCount: 20 });
+});

@@ -1,0 +1,125 @@
+import { alarmListAtom } from "../../../src/atoms/alarms";
+import { userTopicsAtom } from "../../../src/atoms/topics";
+import type { AppContext } from "../../../src/core/appContext";
+import {
+  addTopic,
+  removeTopic,
+  replaceFirstTopic,
+} from "../../../src/features/topics/services/userTopics";
+import {
+  createTopicPhone,
+  FRENCH,
+  PYTHON,
+  readChosenTopicIds,
+  restartApp,
+  SPANISH,
+} from "./topicPhone";
+
+const THREE_TOPICS = { isPro: true, packs: [SPANISH, FRENCH, PYTHON] };
+
+function getAlarmTopicIds({ store }: AppContext) {
+  return store.get(alarmListAtom).map(({ topicId }) => topicId);
+}
+
+describe("addTopic", () => {
+  it("chooses the topic after the ones that were added before", async () => {
+    const { phone, context } = await createTopicPhone({ isPro: true });
+
+    await addTopic(context, "french");
+
+    expect(await readChosenTopicIds(phone)).toEqual(["spanish", "french"]);
+  });
+
+  it("does not choose a topic whose download failed", async () => {
+    const { phone, context } = await createTopicPhone({ isPro: true });
+    phone.isOnline = false;
+
+    await addTopic(context, "french");
+
+    expect(await readChosenTopicIds(phone)).toEqual(["spanish"]);
+  });
+
+  it("needs no network for a topic that is still stored", async () => {
+    const { phone, context } = await createTopicPhone(THREE_TOPICS);
+    await removeTopic(context, "french");
+    phone.isOnline = false;
+
+    await addTopic(context, "french");
+
+    expect(await readChosenTopicIds(phone)).toContain("french");
+  });
+
+  it("chooses a topic once if it is ticked twice", async () => {
+    const { context } = await createTopicPhone({ isPro: true });
+
+    await Promise.all([
+      addTopic(context, "french"),
+      addTopic(context, "french"),
+    ]);
+
+    expect(context.store.get(userTopicsAtom)).toHaveLength(2);
+  });
+});
+
+describe("removeTopic", () => {
+  it("moves only the topic's alarms to the first-added topic", async () => {
+    const { phone, context } = await createTopicPhone({
+      ...THREE_TOPICS,
+      alarms: [{ topicId: "python" }, { topicId: "french", hour: 8 }],
+    });
+
+    await removeTopic(context, "python");
+
+    expect(getAlarmTopicIds(await restartApp(phone)).sort()).toEqual([
+      "french",
+      "spanish",
+    ]);
+  });
+
+  it("keeps the last topic, even under concurrent removals", async () => {
+    const { phone, context } = await createTopicPhone({
+      isPro: true,
+      packs: [SPANISH, FRENCH],
+    });
+
+    await Promise.allSettled([
+      removeTopic(context, "spanish"),
+      removeTopic(context, "french"),
+    ]);
+
+    expect(await readChosenTopicIds(phone)).toEqual(["french"]);
+  });
+
+  it("changes nothing if the write fails", async () => {
+    const { phone, context } = await createTopicPhone({
+      ...THREE_TOPICS,
+      alarms: [{ topicId: "python" }],
+    });
+    phone.sqlDriver.failure = "writes";
+
+    await expect(removeTopic(context, "python")).rejects.toThrow();
+
+    expect(context.store.get(userTopicsAtom)).toHaveLength(3);
+    expect(getAlarmTopicIds(context)).toEqual(["python"]);
+  });
+});
+
+describe("replaceFirstTopic", () => {
+  it("moves the alarms to the new topic", async () => {
+    const { context } = await createTopicPhone({ alarms: [{}] });
+
+    await replaceFirstTopic(context, "french");
+
+    expect(getAlarmTopicIds(context)).toEqual(["french"]);
+  });
+
+  it("keeps the topics that are read-only after a lapse", async () => {
+    const { phone, context } = await createTopicPhone({
+      packs: [SPANISH, FRENCH],
+    });
+
+    await replaceFirstTopic(context, "python");
+
+    expect(await readChosenTopicIds(phone)).toEqual(["python", "french"]);
+  });
+});
