@@ -6,6 +6,7 @@ import type { Alarm } from "../../../models/alarm";
 const NAMED_WEEKDAY_SETS = [
   { name: "once", weekdays: [] },
   { name: "weekdays", weekdays: [1, 2, 3, 4, 5] },
+  { name: "weekends", weekdays: [0, 6] },
   { name: "everyDay", weekdays: [0, 1, 2, 3, 4, 5, 6] },
 ] as const;
 

@@ -49,7 +49,10 @@ export function assertAlarmFits(
   schedule: AlarmSchedule,
   otherAlarms: Alarm[],
 ): void {
-  const duplicate = otherAlarms.find((alarm) => isDuplicate(schedule, alarm));
+  const duplicates = otherAlarms.filter((alarm) =>
+    isDuplicate(schedule, alarm),
+  );
+  const duplicate = duplicates.find(({ enabled }) => enabled) ?? duplicates[0];
   if (duplicate !== undefined) {
     throw new DuplicateAlarmError(duplicate);
   }
