@@ -6,6 +6,8 @@ from pathlib import Path
 from typing import Any
 from urllib.parse import urlsplit
 
+from wakelore.routing import CONSOLE_PATH
+
 REQUIRED_VARIABLES = (
     "SECRET_KEY",
     "PUBLIC_URL",
@@ -21,8 +23,8 @@ DEFAULT_UPLOAD_DIRECTORY = Path(__file__).parents[1] / "instance" / "uploads"
 Config = dict[str, Any]
 
 
-class ConfigurationError(SystemExit):
-    """An environment variable is missing or invalid. Exits the process with the message."""
+class ConfigurationError(Exception):
+    """An environment variable is missing or invalid."""
 
 
 def read_production_config(environment: Mapping[str, str]) -> Config:
@@ -54,7 +56,7 @@ def read_config(environment: Mapping[str, str]) -> Config:
         # The largest upload, a 6 MB sound, plus the rest of its form.
         "MAX_CONTENT_LENGTH": 6_100_000,
         "SESSION_COOKIE_NAME": "wakelore_console",
-        "SESSION_COOKIE_PATH": "/console",
+        "SESSION_COOKIE_PATH": CONSOLE_PATH,
         "SESSION_COOKIE_SAMESITE": "Lax",
         "SESSION_COOKIE_SECURE": not public_url.startswith("http://"),
         "PERMANENT_SESSION_LIFETIME": timedelta(hours=12),

@@ -2,9 +2,11 @@
 
 import kombu.exceptions
 import sqlalchemy.exc
-from flask import Flask, current_app, jsonify, make_response, request
+from flask import Flask, current_app, jsonify, make_response
 from werkzeug import Response
 from werkzeug.exceptions import HTTPException, ServiceUnavailable
+
+from wakelore.routing import is_console_request
 
 # The heading and the explanation of the console's error page, by status code.
 CONSOLE_MESSAGES = {
@@ -24,7 +26,7 @@ def register_error_handlers(app: Flask) -> None:
 
 
 def _handle_http_error(error: HTTPException) -> Response:
-    response = _render_page(error) if request.path.startswith("/console") else _render_json(error)
+    response = _render_page(error) if is_console_request() else _render_json(error)
     response.status_code = error.code or 500
     response.headers.extend(header for header in error.get_headers() if header[0] != "Content-Type")
     return response

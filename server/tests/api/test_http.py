@@ -20,6 +20,10 @@ def test_api_allows_any_origin(client: FlaskClient, url: str) -> None:
     assert client.get(url).access_control_allow_origin == "*"
 
 
+def test_api_varies_only_by_encoding(client: FlaskClient) -> None:
+    assert client.get("/sounds").headers["Vary"] == "Accept-Encoding"
+
+
 def test_preflight_allows_only_get(client: FlaskClient) -> None:
     assert client.options("/sounds").headers["Access-Control-Allow-Methods"] == "GET"
 

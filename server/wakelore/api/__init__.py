@@ -4,6 +4,7 @@ from flask import Flask, Response, request
 from flask_smorest import Api
 
 from wakelore.api import health, packs, sounds, topics
+from wakelore.routing import is_console_request
 
 
 def register_api(app: Flask) -> None:
@@ -14,7 +15,7 @@ def register_api(app: Flask) -> None:
 
 
 def _allow_any_origin(response: Response) -> Response:
-    if request.path.startswith("/console"):
+    if is_console_request():
         return response
     response.headers["Access-Control-Allow-Origin"] = "*"
     response.headers["Access-Control-Expose-Headers"] = "Content-Range, ETag"

@@ -13,6 +13,7 @@ from wakelore.enums import Difficulty
 from wakelore.extensions import csrf, lesson_uploads, limiter, login_manager, mail, socketio
 from wakelore.languages import LESSON_LANGUAGES, SUBJECT_LANGUAGES
 from wakelore.publishing.lesson import SLUG_PATTERN
+from wakelore.routing import CONSOLE_PATH, ConsoleSessionInterface
 
 PUBLIC_ENDPOINTS = {
     "console.static",
@@ -22,7 +23,11 @@ PUBLIC_ENDPOINTS = {
 }
 
 blueprint = Blueprint(
-    "console", __name__, url_prefix="/console", template_folder="templates", static_folder="static"
+    "console",
+    __name__,
+    url_prefix=CONSOLE_PATH,
+    template_folder="templates",
+    static_folder="static",
 )
 for module in (auth, accounts, topics, versions, imports, sounds):
     blueprint.register_blueprint(module.blueprint)
@@ -33,6 +38,7 @@ class SlugConverter(BaseConverter):
 
 
 def register_console(app: Flask) -> None:
+    app.session_interface = ConsoleSessionInterface()
     csrf.init_app(app)
     limiter.init_app(app)
     mail.init_app(app)
