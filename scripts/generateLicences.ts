@@ -20,7 +20,7 @@ interface Work {
   name: string;
   /** An SPDX identifier. */
   licence: string;
-  /** The copyright lines, or the author's name. */
+  /** The copyright lines, or without a licence file the author or the home page. */
   notice: string;
   /** The licence without the notice. Undefined if the work has no licence file. */
   text?: string;
@@ -52,10 +52,9 @@ function listBundledPackageDirectories(platform: string): string[] {
 /** Separates the notice, so that works share one text, and unwraps the paragraphs. */
 function readLicenceFile(filePath: string): Pick<Work, "notice" | "text"> {
   const content = readFileSync(filePath, "utf8").replaceAll("\r", "");
+  const copyrightLines = content.match(COPYRIGHT_LINE) ?? [];
   return {
-    notice: (content.match(COPYRIGHT_LINE) ?? [])
-      .map((line) => line.trim())
-      .join("\n"),
+    notice: [...new Set(copyrightLines.map((line) => line.trim()))].join("\n"),
     text: content
       .replace(COPYRIGHT_LINE, "")
       .replace(TITLE_LINE, "")
@@ -67,14 +66,16 @@ function readLicenceFile(filePath: string): Pick<Work, "notice" | "text"> {
 }
 
 function readPackage(directory: string): Work {
-  const { name, license, author } = readJson(`${directory}/package.json`);
+  const { name, license, author, homepage } = readJson(
+    `${directory}/package.json`,
+  );
   const fileName = readdirSync(directory).find((entry) =>
     LICENCE_FILE_NAME.test(entry),
   );
   return {
     name,
     licence: license,
-    notice: author?.name ?? author ?? "",
+    notice: author?.name ?? author ?? homepage ?? "",
     ...(fileName && readLicenceFile(`${directory}/${fileName}`)),
   };
 }
@@ -91,6 +92,7 @@ function readFonts(): Work[] {
     name: "Material Design Icons",
     licence: "Apache-2.0",
     notice: "Pictogrammers",
+    text: "Licensed under the Apache License, Version 2.0. You may obtain a copy of the License at https://www.apache.org/licenses/LICENSE-2.0",
   };
   return [...textFonts, iconFont];
 }
@@ -103,8 +105,7 @@ function findCommonText(works: Work[], licence: string): string {
   const countUses = (text: string) =>
     texts.filter((other) => other === text).length;
   const [commonText] = [...texts].sort(
-    (first, second) =>
-      countUses(second) - countUses(first) || second.length - first.length,
+    (first, second) => countUses(second) - countUses(first),
   );
   if (commonText === undefined) {
     throw new Error(`No package has a text for the licence "${licence}"`);

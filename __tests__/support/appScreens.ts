@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { FakePhone } from "../../dev/fakes/FakePhone";
 import { createUserPhone } from "./phone";
-import { renderApp } from "./renderApp";
+import { openTab, renderApp } from "./renderApp";
 
 /** Presses the last match, which is the topmost one under a sheet or a modal. */
 export async function pressControl(
@@ -16,10 +16,6 @@ export async function pressControl(
   });
 }
 
-export async function pressTab(name: string) {
-  await act(async () => fireEvent.press(screen.getByLabelText(name)));
-}
-
 /** Renders the app for an onboarded user, on the tab with the name. */
 export async function renderTab(
   name: string,
@@ -27,7 +23,7 @@ export async function renderTab(
 ) {
   const phone = await createUserPhone(options);
   await renderApp(phone);
-  await pressTab(name);
+  await openTab(name);
   return phone;
 }
 

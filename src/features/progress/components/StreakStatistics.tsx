@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { AppIcon } from "../../../components/AppIcon";
@@ -7,6 +7,9 @@ import { AppText } from "../../../components/AppText";
 import { SurfaceCard } from "../../../components/SurfaceCard";
 import { SPACE } from "../../../theme/tokens";
 import type { Streaks } from "../services/streak";
+
+/** Below this window width, the cards need smaller contents to fit side by side. */
+const NARROW_WINDOW_WIDTH = 360;
 
 const STATISTICS = [
   { kind: "current", icon: "fire" },
@@ -20,6 +23,7 @@ interface StreakStatisticsProps {
 export function StreakStatistics({ streaks }: StreakStatisticsProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <View style={styles.row}>
       {STATISTICS.map(({ kind, icon }) => {
@@ -32,10 +36,17 @@ export function StreakStatistics({ streaks }: StreakStatisticsProps) {
             aria-label={t("progress.streakLabel", { name, count })}
             style={styles.card}
           >
-            <AppIcon name={icon} size={30} color={colors.primary} />
+            <AppIcon
+              name={icon}
+              size={isNarrow ? 22 : 30}
+              color={colors.primary}
+            />
             <View style={styles.texts}>
               <AppText variant="headlineMedium">{count}</AppText>
-              <AppText variant="bodyMedium" tone="onSurfaceVariant">
+              <AppText
+                variant={isNarrow ? "bodySmall" : "bodyMedium"}
+                tone="onSurfaceVariant"
+              >
                 {name}
               </AppText>
             </View>

@@ -65,7 +65,7 @@ export function PaywallContent({ feature, onClose }: PaywallContentProps) {
           <PurchasePanel />
         </View>
       </ScrollView>
-      <View style={[styles.sky, styles.close, { top: insets.top + SPACE.sm }]}>
+      <View style={[styles.sky, styles.close, { top: insets.top }]}>
         <IconAction
           icon="close"
           label={t("common.close")}
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   // Ends above the plans, so that a toast does not cover the Subscribe button.
   toastArea: {
     ...StyleSheet.absoluteFill,
-    bottom: 190,
+    bottom: 172,
     pointerEvents: "box-none",
   },
 });

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   // The margin keeps the text off the sun.
-  text: { marginRight: "20%", color: ON_IMAGE_COLOR },
+  text: { marginRight: "24%", color: ON_IMAGE_COLOR },
 });

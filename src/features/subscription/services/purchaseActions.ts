@@ -24,6 +24,7 @@ export async function buyPlan(
   context: AppContext,
   planId: string,
 ): Promise<void> {
+  clearOutcome(context);
   const purchase = context.billing.buy(planId).then(async (result) => {
     if (result.status === "purchased") {
       const { entitlement } = result;
@@ -40,6 +41,7 @@ export async function buyPlan(
 }
 
 export async function restorePurchases(context: AppContext): Promise<void> {
+  clearOutcome(context);
   const restoration = context.billing.restore().then((entitlement) => {
     showOutcome(context, entitlement.isPro ? "restored" : "nothingToRestore");
     return applyEntitlement(context, entitlement);
@@ -63,6 +65,10 @@ async function applyEntitlement(
 ): Promise<void> {
   await cacheEntitlement(context, entitlement);
   await reconcileAlarms(context);
+}
+
+function clearOutcome({ store }: AppContext): void {
+  store.set(toastAtom, null);
 }
 
 function showOutcome({ i18n, store }: AppContext, outcome: Outcome): void {

@@ -1,0 +1,27 @@
+import { dependencies } from "../../../package.json";
+import licences from "../../../src/generated/licences.json";
+
+const names = licences.works.map(({ name }) => name);
+
+it("lists every production dependency and font", () => {
+  expect(names).toEqual(
+    expect.arrayContaining([
+      ...Object.keys(dependencies),
+      "Figtree",
+      "Fraunces",
+      "Material Design Icons",
+    ]),
+  );
+});
+
+it("lists no build tool", () => {
+  expect(names.filter((name) => /^(metro|jest|vite)$/.test(name))).toEqual([]);
+});
+
+it("has a licence name and text for every work", () => {
+  const incompleteWorks = licences.works.filter(
+    ({ licence, textIndex }) => !licence || !licences.texts[textIndex],
+  );
+
+  expect(incompleteWorks).toEqual([]);
+});

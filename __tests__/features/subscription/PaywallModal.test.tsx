@@ -1,0 +1,187 @@
+import { act, screen, within } from "@testing-library/react-native";
+
+import type { FakePhone } from "../../../dev/fakes/FakePhone";
+import {
+  entitlementAtom,
+  paywallRequestAtom,
+} from "../../../src/atoms/subscription";
+import { toastAtom } from "../../../src/atoms/toast";
+import type { PurchaseResult } from "../../../src/core/platform/billing";
+import { HOUR_MS } from "../../../src/core/time/durations";
+import { PURCHASE_TIMEOUT_MS } from "../../../src/features/subscription/services/purchaseActions";
+import { STORE_TIMEOUT_MS } from "../../../src/features/subscription/services/storeRequest";
+import { advanceClock, pressControl } from "../../support/appScreens";
+import { createUserPhone, getContext, solveSession } from "../../support/phone";
+import { renderApp } from "../../support/renderApp";
+
+const TITLE = "Fall asleep with Pro";
+
+async function openPaywall(billing: Partial<FakePhone["billing"]> = {}) {
+  const phone = await createUserPhone({ alarms: [{}] });
+  const { store } = getContext(phone);
+  const onUnlocked = jest.fn();
+  await renderApp(phone);
+  Object.assign(phone.billing, billing);
+  await act(async () =>
+    store.set(paywallRequestAtom, { feature: "sleep", onUnlocked }),
+  );
+  return { phone, store, onUnlocked };
+}
+
+/** The root's host and the modal's both render the toast. */
+function findToast(text: RegExp) {
+  return screen.findAllByText(text);
+}
+
+it("lists the tapped feature first", async () => {
+  await openPaywall();
+
+  const benefits = screen.UNSAFE_getAllByProps({ role: "listitem" });
+
+  expect(within(benefits[0]).getByText("Eight sleep sounds")).toBeTruthy();
+});
+
+it("shows both of the store's prices, with the annual plan selected", async () => {
+  await openPaywall();
+
+  expect(screen.getByRole("radio", { name: /\$29\.99/ })).toBeChecked();
+  expect(screen.getByRole("radio", { name: /\$3\.99/ })).not.toBeChecked();
+});
+
+it("buys the selected plan", async () => {
+  const { store } = await openPaywall();
+
+  await pressControl(/Monthly/, "radio");
+  await pressControl("Subscribe");
+
+  expect(store.get(entitlementAtom)?.productId).toBe("pro_monthly");
+});
+
+it("closes and completes the tapped action after a purchase", async () => {
+  const { onUnlocked } = await openPaywall();
+
+  await pressControl("Subscribe");
+
+  expect(await screen.findByText(/Welcome to Pro/)).toBeOnTheScreen();
+  expect(screen.queryByText(TITLE)).toBeNull();
+  expect(onUnlocked).toHaveBeenCalledTimes(1);
+});
+
+it("completes the tapped action after a restore", async () => {
+  const { phone, onUnlocked } = await openPaywall();
+  phone.billing.subscribe();
+
+  await pressControl("Restore purchases");
+
+  expect(onUnlocked).toHaveBeenCalledTimes(1);
+});
+
+it("says so when there is nothing to restore", async () => {
+  const { onUnlocked } = await openPaywall();
+
+  await pressControl("Restore purchases");
+
+  expect(await findToast(/No active subscription/)).not.toHaveLength(0);
+  expect(onUnlocked).not.toHaveBeenCalled();
+});
+
+it("stays open without an error after a cancelled purchase", async () => {
+  const { store } = await openPaywall({ purchaseOutcome: "cancel" });
+
+  await pressControl("Subscribe");
+
+  expect(screen.getByRole("button", { name: "Subscribe" })).toBeEnabled();
+  expect(store.get(toastAtom)).toBeNull();
+});
+
+it("shows a toast after a failed purchase", async () => {
+  const { onUnlocked } = await openPaywall({ purchaseOutcome: "error" });
+
+  await pressControl("Subscribe");
+
+  expect(await findToast(/didn't go through/)).not.toHaveLength(0);
+  expect(onUnlocked).not.toHaveBeenCalled();
+});
+
+it("closes without completing the action", async () => {
+  const { onUnlocked } = await openPaywall();
+
+  await pressControl("Close");
+
+  expect(screen.queryByText(TITLE)).toBeNull();
+  expect(onUnlocked).not.toHaveBeenCalled();
+});
+
+it("loads the plans on Retry after the store was unavailable", async () => {
+  const { phone } = await openPaywall({ isStoreAvailable: false });
+  phone.billing.isStoreAvailable = true;
+
+  await pressControl("Retry");
+
+  expect(screen.getByText("$29.99")).toBeOnTheScreen();
+});
+
+it("disables Subscribe while the prices load", async () => {
+  await openPaywall({ isUnresponsive: true });
+
+  expect(screen.getByText("Getting prices")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Subscribe" })).toBeDisabled();
+});
+
+it("shows the store as unavailable when the prices time out", async () => {
+  const { phone } = await openPaywall({ isUnresponsive: true });
+
+  await advanceClock(phone, STORE_TIMEOUT_MS);
+
+  expect(screen.getByText("The store isn't available")).toBeOnTheScreen();
+});
+
+it("blocks a second purchase while one is pending", async () => {
+  const { phone } = await openPaywall();
+  phone.billing.isUnresponsive = true;
+
+  await pressControl("Subscribe");
+
+  expect(screen.getByRole("button", { name: /^Waiting/ })).toBeDisabled();
+});
+
+it("enables Subscribe again when a purchase times out", async () => {
+  const { phone } = await openPaywall();
+  phone.billing.isUnresponsive = true;
+  await pressControl("Subscribe");
+
+  await advanceClock(phone, PURCHASE_TIMEOUT_MS);
+
+  expect(await findToast(/hasn't confirmed yet/)).not.toHaveLength(0);
+  expect(screen.getByRole("button", { name: "Subscribe" })).toBeEnabled();
+});
+
+it("completes a purchase that the store confirms after the timeout", async () => {
+  const { phone, onUnlocked } = await openPaywall();
+  let resolvePurchase: (result: PurchaseResult) => void = () => {};
+  jest
+    .spyOn(phone.billing, "buy")
+    .mockReturnValue(new Promise((resolve) => (resolvePurchase = resolve)));
+  await pressControl("Subscribe");
+  await advanceClock(phone, PURCHASE_TIMEOUT_MS);
+
+  await act(async () =>
+    resolvePurchase({
+      status: "purchased",
+      entitlement: { isPro: true, productId: "pro_annual", expiresAt: null },
+    }),
+  );
+
+  expect(onUnlocked).toHaveBeenCalledTimes(1);
+});
+
+it("does not reopen after an alarm session", async () => {
+  const { phone } = await openPaywall();
+  await advanceClock(phone, HOUR_MS);
+  await act(() => solveSession(phone));
+
+  await pressControl("Done");
+
+  expect(await screen.findByLabelText("Settings")).toBeOnTheScreen();
+  expect(screen.queryByText(TITLE)).toBeNull();
+});
