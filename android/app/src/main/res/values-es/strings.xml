@@ -9,6 +9,6 @@
     <string name="sound_first_light">Primera luz</string>
     <string name="sound_marimba">Marimba</string>
     <string name="sound_harbour_bells">Campanas del puerto</string>
-    <string name="sound_morning_birds">Pájaros al amanecer</string>
+    <string name="sound_morning_birds">Pájaros al alba</string>
     <string name="sound_bright_pulse">Pulso brillante</string>
 </resources>

@@ -6,7 +6,7 @@
     <string name="direct_boot_title">Alarme</string>
     <string name="direct_boot_body">Déverrouillez votre téléphone pour commencer la leçon.</string>
     <string name="direct_boot_silence">Couper le son</string>
-    <string name="sound_first_light">Premières lueurs</string>
+    <string name="sound_first_light">Première lueur</string>
     <string name="sound_marimba">Marimba</string>
     <string name="sound_harbour_bells">Cloches du port</string>
     <string name="sound_morning_birds">Oiseaux du matin</string>
