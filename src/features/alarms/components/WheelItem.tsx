@@ -59,7 +59,7 @@ export const WheelItem = memo(function WheelItemContent({
     <Animated.View style={[styles.item, animatedStyle]}>
       <AppText
         selectable={false}
-        maxFontSizeMultiplier={DISPLAY_FONT_SCALE_LIMIT}
+        maxFontSizeMultiplier={isLarge ? 1 : DISPLAY_FONT_SCALE_LIMIT}
         style={isLarge ? styles.largeText : styles.text}
       >
         {text}

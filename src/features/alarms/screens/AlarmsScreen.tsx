@@ -4,8 +4,6 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { alarmListAtom } from "../../../atoms/alarms";
-import { ActionButton } from "../../../components/ActionButton";
-import { EmptyState } from "../../../components/EmptyState";
 import {
   SCREEN_CONTENT_STYLE,
   ScreenLayout,
@@ -16,6 +14,7 @@ import { SPACE } from "../../../theme/tokens";
 import { ADD_BUTTON_SIZE, AddAlarmButton } from "../components/AddAlarmButton";
 import { AlarmRow } from "../components/AlarmRow";
 import { NextAlarmBanner } from "../components/NextAlarmBanner";
+import { NoAlarms } from "../components/NoAlarms";
 import { RingProblemBanner } from "../components/RingProblemBanner";
 import { RingRiskNotice } from "../components/RingRiskNotice";
 
@@ -40,16 +39,7 @@ export function AlarmsScreen() {
       <ScreenLayout isTab header={header}>
         <RingProblemBanner />
         <RingRiskNotice />
-        <EmptyState
-          title={t("alarms.empty.title")}
-          message={t("alarms.empty.message")}
-        >
-          <ActionButton
-            icon="plus"
-            label={t("alarms.add")}
-            onPress={openEditor}
-          />
-        </EmptyState>
+        <NoAlarms onAdd={openEditor} />
       </ScreenLayout>
     );
   }
