@@ -77,9 +77,13 @@ defineScene(
   "sleep-large-text",
   { user: USER, fontScale: 2 },
   async (page, capture) => {
+    // A browser always reports a font scale of 1. This size selects the layout that a phone has at 2.
+    await page.setViewportSize({ width: 319, height: 519 });
     await openSleepTab(page);
     await selectTimer(page, /Until alarm/);
     await capture("until-alarm");
+    await page.getByRole("slider").scrollIntoViewIfNeeded();
+    await capture("grid");
   },
 );
 
@@ -88,7 +92,7 @@ defineScene(
   { user: USER, locale: "es-ES" },
   async (page, capture) => {
     await openSleepTab(page);
-    await selectSound(page, "Climatizador");
+    await selectSound(page, "Aire acond.");
     await page.getByRole("slider").scrollIntoViewIfNeeded();
     await capture("grid");
   },

@@ -11,12 +11,7 @@ import { isSleepActiveAtom } from "../sleepAtoms";
 import { SleepNotice } from "./SleepNotice";
 import { TimerPicker } from "./TimerPicker";
 
-interface SleepControlsProps {
-  /** Puts the two controls on a line each, for large text. */
-  isStacked: boolean;
-}
-
-export function SleepControls({ isStacked }: SleepControlsProps) {
+export function SleepControls() {
   const { t } = useTranslation();
   const context = useAppContext();
   const isActive = useAtomValue(isSleepActiveAtom);
@@ -24,7 +19,7 @@ export function SleepControls({ isStacked }: SleepControlsProps) {
   return (
     <>
       <SleepNotice />
-      <View style={[styles.controls, !isStacked && styles.row]}>
+      <View style={styles.row}>
         <TimerPicker />
         <ActionButton
           icon={isActive ? "stop" : "play"}
@@ -38,7 +33,7 @@ export function SleepControls({ isStacked }: SleepControlsProps) {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACE.sm },
-  row: { flexDirection: "row" },
-  playButton: { minWidth: "38%", paddingHorizontal: SPACE.md },
+  // With long or large text the two controls wrap onto a line each.
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  playButton: { flexGrow: 1, minWidth: 104, paddingHorizontal: SPACE.md },
 });

@@ -15,7 +15,7 @@ import { SLEEP_SOUND_IDS } from "../sleepModel";
 import { SoundTile } from "./SoundTile";
 
 /** In dp at a font scale of 1. Below it, a name would break inside a word. */
-const MIN_FOUR_COLUMN_WIDTH = 300;
+const MIN_FOUR_COLUMN_WIDTH = 320;
 const MAX_TILE_HEIGHT = 78;
 
 export function SoundGrid() {

@@ -134,5 +134,5 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   badge: { position: "absolute", right: 6, bottom: 6 },
-  name: { paddingTop: 2, textAlign: "center" },
+  name: { paddingTop: 2, paddingHorizontal: 2, textAlign: "center" },
 });

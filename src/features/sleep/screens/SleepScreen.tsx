@@ -49,14 +49,10 @@ export function SleepScreen() {
     <ScreenLayout
       isTab
       header={<TabHeader title={t("common.tabs.sleep")} />}
-      footer={
-        isLocked
-          ? unlockButton
-          : hasFooterControls && <SleepControls isStacked={false} />
-      }
+      footer={isLocked ? unlockButton : hasFooterControls && <SleepControls />}
     >
       {isLocked ? <SleepOffer /> : <RemainingTimeRing />}
-      {!isLocked && !hasFooterControls && <SleepControls isStacked />}
+      {!isLocked && !hasFooterControls && <SleepControls />}
       <SoundGrid />
       {!isLocked && <VolumeSlider />}
     </ScreenLayout>
