@@ -1,4 +1,3 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
@@ -6,11 +5,9 @@ import { useTheme } from "react-native-paper";
 import { ActionButton } from "../../../components/ActionButton";
 import { AppText } from "../../../components/AppText";
 import { useAppContext } from "../../../core/appContext";
-import { resolveLocalDateTime } from "../../../core/time/localTime";
 import { useTimeFormat } from "../../../core/time/useTimeFormat";
 import type { LocalDateTime } from "../../../models/alarm";
 import { SPACE } from "../../../theme/tokens";
-import { reconcileAlarms } from "../../session/services/reconcileAlarms";
 import { cancelSkip } from "../services/alarmCommands";
 
 interface SkipNoticeProps {
@@ -26,18 +23,6 @@ export function SkipNotice({ alarmId, skippedOccurrenceAt }: SkipNoticeProps) {
     skippedOccurrenceAt.slice(0, "YYYY-MM-DD".length),
     "weekdayAndDay",
   );
-
-  // No trigger fires at the skipped time, so nothing else would clear the skip then.
-  useEffect(() => {
-    const { clock } = context;
-    const skippedMs = resolveLocalDateTime(
-      skippedOccurrenceAt,
-      clock.getUtcOffsetMinutes,
-    );
-    return clock.startTimer(Math.max(skippedMs - clock.getNowMs(), 0), () =>
-      reconcileAlarms(context),
-    );
-  }, [context, skippedOccurrenceAt]);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors.surfaceVariant }]}>

@@ -1,3 +1,4 @@
+import { resolveLocalDateTime } from "../../../core/time/localTime";
 import {
   type AlarmSession,
   isSessionAudible,
@@ -23,6 +24,14 @@ export function getNextDeadline(
     ({ instantMs }) =>
       instantMs > nowMs ? instantMs : instantMs + MAX_DEFERRAL_MS,
   );
+  for (const { skippedOccurrenceAt } of alarms) {
+    const skippedMs = skippedOccurrenceAt
+      ? resolveLocalDateTime(skippedOccurrenceAt, getUtcOffsetMinutes)
+      : 0;
+    if (skippedMs > nowMs) {
+      deadlines.push(skippedMs);
+    }
+  }
   if (testAlarmMs !== null) {
     deadlines.push(testAlarmMs);
   }
