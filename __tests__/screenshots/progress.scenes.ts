@@ -62,6 +62,18 @@ defineScene("progress-new", { now: NOW, user: {} }, async (page, capture) => {
 });
 
 defineScene(
+  "progress-slow",
+  { user: { isPro: true } },
+  async (page, capture) => {
+    await page.evaluate(() => {
+      window.phone.sqlDriver.query = () => new Promise(() => {});
+    });
+    await page.getByRole("tab", { name: "Progress" }).tap();
+    await capture("loading");
+  },
+);
+
+defineScene(
   "progress-french",
   {
     now: NOW,

@@ -1,7 +1,11 @@
+import { setTimeout } from "node:timers/promises";
+
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
 import type { FakePhone } from "../../dev/fakes/FakePhone";
 import { AppRoot } from "../../src/app/AppRoot";
+
+const TAB_TRANSITION_MS = 100;
 
 /** Opens the app on the phone and renders all of it, with nothing of the app mocked. */
 export async function renderApp(phone: FakePhone) {
@@ -15,4 +19,6 @@ export async function openTab(name: string) {
     nativeEvent: { layout: { width: 390, height: 80 } },
   });
   await act(async () => fireEvent.press(screen.getByRole("button", { name })));
+  // React Navigation updates its state on a real timer after the transition.
+  await act(() => setTimeout(TAB_TRANSITION_MS));
 }

@@ -60,7 +60,9 @@ describe("the pickers", () => {
     await pressControl("Dark", "radio");
 
     expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
-    expect(screen.getByText("Same as phone")).toBeOnTheScreen();
+    expect(
+      screen.getByRole("button", { name: "Same as phone" }),
+    ).toBeOnTheScreen();
   });
 });
 
