@@ -16,8 +16,7 @@ import {
 import { RADIUS, SPACE } from "../../../theme/tokens";
 import type { SleepSoundId } from "../sleepModel";
 
-export type SoundStatus =
-  "locked" | "remote" | "downloading" | "failed" | "stored";
+type SoundStatus = "locked" | "remote" | "downloading" | "failed" | "stored";
 
 const SOUND_ICONS: Record<SleepSoundId, IconName> = {
   rain: "weather-pouring",
