@@ -35,10 +35,12 @@ export class PhoneClock {
   /** Fires at the local time that instantMs has now, in whichever zone the phone then is. */
   scheduleLocalTime(instantMs: number, callback: () => unknown): Cancel {
     const wallClockMs = toWallClockMs(instantMs, this.getUtcOffsetMinutes);
-    return this.schedule(
-      () => resolveWallClockMs(wallClockMs, this.getUtcOffsetMinutes),
-      callback,
-    );
+    const getFirstMatchMs = () =>
+      resolveWallClockMs(wallClockMs, this.getUtcOffsetMinutes);
+    // DST repeats an hour. The next match is the second once the first has passed.
+    const repeatDelayMs =
+      getFirstMatchMs() <= this.nowMs ? instantMs - getFirstMatchMs() : 0;
+    return this.schedule(() => getFirstMatchMs() + repeatDelayMs, callback);
   }
 
   /** Measures uptime, so setting the clock does not affect it. */
