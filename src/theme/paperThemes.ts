@@ -1,11 +1,10 @@
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme,
   type MD3Theme,
 } from "react-native-paper";
 
-import { DARK_COLORS, LIGHT_COLORS, type Palette } from "./palette";
+import { DARK_COLORS, LIGHT_COLORS } from "./palette";
 import { FONT } from "./tokens";
 
 // Each weight is a family of its own, so a fontWeight would embolden it twice.
@@ -39,19 +38,19 @@ const fonts = configureFonts({
   },
 });
 
-function createTheme(
-  base: MD3Theme,
-  palette: Palette,
-  inverse: Palette,
-): MD3Theme {
+// Paper's Babel plugin has no subpath for MD3DarkTheme, so importing it would bundle all of Paper.
+function createTheme(isDark: boolean): MD3Theme {
+  const palette = isDark ? DARK_COLORS : LIGHT_COLORS;
+  const inverse = isDark ? LIGHT_COLORS : DARK_COLORS;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: {
       ...fonts,
       default: { ...fonts.default, fontFamily: FONT.regular },
     },
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       ...palette,
       onBackground: palette.onSurface,
       onPrimaryContainer: palette.primary,
@@ -74,9 +73,5 @@ function createTheme(
   };
 }
 
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS, LIGHT_COLORS);
-export const LIGHT_THEME = createTheme(
-  MD3LightTheme,
-  LIGHT_COLORS,
-  DARK_COLORS,
-);
+export const DARK_THEME = createTheme(true);
+export const LIGHT_THEME = createTheme(false);
