@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { FakePhone } from "../../dev/fakes/FakePhone";
 import { createUserPhone } from "./phone";
-import { openTab, renderApp } from "./renderApp";
+import { openTab, renderApp, waitForTransition } from "./renderApp";
 
 /** Presses the last match, which is the topmost one under a sheet or a modal. */
 export async function pressControl(
@@ -14,6 +14,7 @@ export async function pressControl(
   await act(async () => {
     fireEvent.press(elements.at(-1)!);
   });
+  await waitForTransition();
 }
 
 /** Renders the app for an onboarded user, on the tab with the name. */
@@ -23,6 +24,7 @@ export async function renderTab(
 ) {
   const phone = await createUserPhone(options);
   await renderApp(phone);
+  await waitForTransition();
   await openTab(name);
   return phone;
 }

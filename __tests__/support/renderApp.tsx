@@ -5,7 +5,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import type { FakePhone } from "../../dev/fakes/FakePhone";
 import { AppRoot } from "../../src/app/AppRoot";
 
-const TAB_TRANSITION_MS = 100;
+const TRANSITION_MS = 100;
 
 /** Opens the app on the phone and renders all of it, with nothing of the app mocked. */
 export async function renderApp(phone: FakePhone) {
@@ -19,6 +19,10 @@ export async function openTab(name: string) {
     nativeEvent: { layout: { width: 390, height: 80 } },
   });
   await act(async () => fireEvent.press(screen.getByRole("button", { name })));
-  // React Navigation updates its state on a real timer after the transition.
-  await act(() => setTimeout(TAB_TRANSITION_MS));
+  await waitForTransition();
+}
+
+/** React Navigation and the bottom sheet update their state on real timers. */
+export function waitForTransition() {
+  return act(() => setTimeout(TRANSITION_MS));
 }
