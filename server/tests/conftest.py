@@ -5,6 +5,7 @@ from pathlib import Path
 import pytest
 from flask import Flask
 from flask.testing import FlaskClient
+from jinja2 import BytecodeCache, FileSystemBytecodeCache
 
 from tests.services import Inbox, create_migrated_database, run_smtp_server
 from wakelore.api.packs import load_pack
@@ -25,6 +26,12 @@ def smtp_server() -> Iterator[Inbox]:
         yield inbox
 
 
+@pytest.fixture(scope="session")
+def template_cache(tmp_path_factory: pytest.TempPathFactory) -> BytecodeCache:
+    """Saves each test's application from compiling the templates again."""
+    return FileSystemBytecodeCache(str(tmp_path_factory.mktemp("templates")))
+
+
 @pytest.fixture
 def inbox(smtp_server: Inbox) -> Inbox:
     smtp_server.messages.clear()
@@ -32,7 +39,9 @@ def inbox(smtp_server: Inbox) -> Inbox:
 
 
 @pytest.fixture
-def app(database_url: str, inbox: Inbox, tmp_path: Path) -> Iterator[Flask]:
+def app(
+    database_url: str, inbox: Inbox, template_cache: BytecodeCache, tmp_path: Path
+) -> Iterator[Flask]:
     """An application with empty tables, which runs tasks in process."""
     environment = {
         "DATABASE_URL": database_url,
@@ -42,6 +51,7 @@ def app(database_url: str, inbox: Inbox, tmp_path: Path) -> Iterator[Flask]:
         **inbox.get_environment(),
     }
     app = create_app(read_config(environment))
+    app.jinja_env.bytecode_cache = template_cache
     yield app
     load_pack.cache_clear()
     with app.app_context():

@@ -27,6 +27,17 @@ def upload_file(page: Page, topic_id: str, content: bytes) -> None:
     expect(page.get_by_role("status")).to_have_text("Waiting for its turn…")
 
 
+def record_status_texts(page: Page) -> list[str]:
+    """Return a list that collects every later text of the status line, however brief."""
+    texts: list[str] = []
+    page.expose_function("recordText", lambda text: texts.append(text))
+    page.get_by_role("status").evaluate(
+        """line => new MutationObserver(() => recordText(line.textContent))
+            .observe(line, { childList: true })"""
+    )
+    return texts
+
+
 def fetch_easy_item_ids(page: Page, topic_id: str) -> list[str]:
     response = page.request.get(f"/packs?topicId={topic_id}&explainLang=en&difficulty=easy")
     return [item["id"].removeprefix(f"{topic_id}.") for item in response.json()["items"]]
@@ -57,16 +68,12 @@ def test_progress_from_the_worker_reaches_a_reloaded_page(
     page: Page, worker: Worker, topic_id: str
 ) -> None:
     upload_file(page, topic_id, LARGE_CSV)
-    frames: list[str | bytes] = []
-    page.on(
-        "websocket", lambda socket: socket.on("framereceived", lambda data: frames.append(data))
-    )
     page.reload()
     expect(page.get_by_role("status")).to_have_text("Waiting for its turn…")
+    status_texts = record_status_texts(page)
     worker.resume()
-    page.wait_for_selector("progress[value]")
     expect(page.get_by_role("button", name="Publish")).to_be_visible()
-    assert any('"progress",{"state":"running"' in str(frame) for frame in frames)
+    assert any(text.endswith("of 10000 rows checked") for text in status_texts)
 
 
 def test_killed_worker_publishes_nothing_and_the_import_can_be_retried(
