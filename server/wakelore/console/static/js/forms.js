@@ -9,6 +9,7 @@ for (const input of document.querySelectorAll("input[data-max-byte-size]")) {
 
 for (const form of document.querySelectorAll("form[data-confirmation]")) {
   form.addEventListener("submit", (event) => {
+    // eslint-disable-next-line no-alert -- The rule is for React Native; this is a web page.
     if (!window.confirm(form.dataset.confirmation)) {
       event.preventDefault();
     }
