@@ -75,10 +75,7 @@ module.exports = [
       "no-restricted-imports": [
         "error",
         {
-          paths: [
-            { name: "date-fns", message: "Import a subpath." },
-            { name: "zod", message: "Import zod/mini." },
-          ],
+          paths: [{ name: "date-fns", message: "Import a subpath." }],
           patterns: [
             {
               group: NATIVE_ONLY_LIBRARIES,

@@ -10,6 +10,6 @@ module.exports = {
     "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer.js",
   },
   transformIgnorePatterns: [
-    "node_modules/(?!@?react-native|@react-navigation|@gorhom|@quidone|@rozhkov|react-freeze)",
+    "node_modules/(?!@?react-native|@react-navigation|@gorhom|react-freeze)",
   ],
 };

@@ -10,7 +10,7 @@ import type { SqlStatement } from "../src/core/platform/dependencies";
 import { toIsoString } from "../src/core/time/localTime";
 import {
   saveAlarm,
-  setAlarmEnabled,
+  saveAlarmEnabled,
 } from "../src/features/alarms/services/alarmActions";
 import { updateUserSettings } from "../src/features/settings/services/userSettings";
 import { type AlarmDraft, DEFAULT_RING_SOUND } from "../src/models/alarm";
@@ -70,7 +70,7 @@ export async function seedUser(
     const alarmId = `alarm-${index}`;
     const topicId = packs[0]?.topic.id ?? "";
     await saveAlarm(context, buildAlarmDraft({ topicId, ...fields }), alarmId);
-    await setAlarmEnabled(context, alarmId, enabled);
+    await saveAlarmEnabled(context, alarmId, enabled);
   }
 
   phone.forceQuit();

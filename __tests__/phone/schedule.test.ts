@@ -3,8 +3,8 @@ import { buildAlarmDraft } from "../../dev/seedUser";
 import { HOUR_MS } from "../../src/core/time/durations";
 import {
   saveAlarm,
-  setAlarmEnabled,
   setNextOccurrenceSkipped,
+  saveAlarmEnabled,
 } from "../../src/features/alarms/services/alarmActions";
 import { listPendingOccurrences } from "../../src/features/alarms/services/alarmOccurrences";
 import { reconcileAlarms } from "../../src/features/session/services/reconcileAlarms";
@@ -136,12 +136,12 @@ describe.each(PROFILES)("%s", (profile) => {
   test("an old disabled 07:00 alarm that is enabled at 02:00 rings 5 hours later", async () => {
     const { phone, app } = await installApp(profile);
     await phone.openApp();
-    await app.run((context) => setAlarmEnabled(context, "alarm-0", false));
+    await app.run((context) => saveAlarmEnabled(context, "alarm-0", false));
     await app.quitAndLock();
     await expectSilenceUntil(phone, "2027-01-20T02:00Z");
     await phone.openApp();
 
-    await app.run((context) => setAlarmEnabled(context, "alarm-0", true));
+    await app.run((context) => saveAlarmEnabled(context, "alarm-0", true));
     await app.quitAndLock();
 
     await expectFirstSoundAt(phone, "2027-01-20T07:00Z");

@@ -1,4 +1,4 @@
-import type { ZodMiniType } from "zod/mini";
+import * as v from "valibot";
 
 import type { AppContext } from "./appContext";
 import { runReported } from "./runReported";
@@ -7,11 +7,11 @@ import { runReported } from "./runReported";
 export function readStoredValue<Value>(
   context: AppContext,
   key: string,
-  schema: ZodMiniType<Value>,
+  schema: v.GenericSchema<unknown, Value>,
 ): Promise<Value | undefined> {
   return runReported(context, `read ${key}`, async () => {
     const json = await context.keyValueStore.getItem(key);
-    return json === null ? undefined : schema.parse(JSON.parse(json));
+    return json === null ? undefined : v.parse(schema, JSON.parse(json));
   });
 }
 

@@ -3,8 +3,8 @@ import {
   deleteAlarm,
   restoreAlarm,
   saveAlarm,
-  setAlarmEnabled,
   setNextOccurrenceSkipped,
+  saveAlarmEnabled,
 } from "../../../src/features/alarms/services/alarmActions";
 import {
   AlarmLimitError,
@@ -118,11 +118,11 @@ describe("saveAlarm", () => {
   });
 });
 
-describe("setAlarmEnabled", () => {
+describe("saveAlarmEnabled", () => {
   test("cancels the triggers of a disabled alarm", async () => {
     const { phone, context } = await createAlarmPhone({ alarms: [{}] });
 
-    await setAlarmEnabled(context, ALARM_ID, false);
+    await saveAlarmEnabled(context, ALARM_ID, false);
 
     expect(phone.triggerScheduler.getPendingTimes()).toEqual([]);
   });
@@ -133,7 +133,7 @@ describe("setAlarmEnabled", () => {
     });
     await advanceTo(phone, "2027-01-20T02:00Z");
 
-    await setAlarmEnabled(context, ALARM_ID, true);
+    await saveAlarmEnabled(context, ALARM_ID, true);
 
     expect(getFirstTriggerTime(phone)).toBe("2027-01-20T07:00");
   });
@@ -143,7 +143,7 @@ describe("setAlarmEnabled", () => {
     await advanceTo(phone, "2027-01-11T07:00Z");
     await solveSession(phone);
 
-    await setAlarmEnabled(context, ALARM_ID, true);
+    await saveAlarmEnabled(context, ALARM_ID, true);
 
     expect(getFirstTriggerTime(phone)).toBe("2027-01-12T07:00");
   });
@@ -236,7 +236,7 @@ describe("a skipped occurrence", () => {
   test("is forgotten when the alarm is disabled", async () => {
     const { phone, context } = await skipMonday();
 
-    await setAlarmEnabled(context, ALARM_ID, false);
+    await saveAlarmEnabled(context, ALARM_ID, false);
 
     expect(getAlarms(phone)[0].skippedOccurrenceAt).toBeNull();
   });

@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import {
   type CatalogTopic,
@@ -21,77 +21,79 @@ export const TOPIC_FIELDS: TopicField[] = [
   "geography",
 ];
 
-const optionalTextSchema = z.nullable(z.string());
-const textListSchema = z.array(z.string());
+const optionalTextSchema = v.nullable(v.string());
+const textListSchema = v.array(v.string());
 
-const topicSchema = z.object({
+const topicSchema = v.object({
   // An id becomes part of a URL and of a file name.
-  id: z.string().check(z.regex(/^[a-z0-9-]+$/)),
-  field: z.enum(TOPIC_FIELDS),
-  title: z.string(),
-  subjectLang: z.string(),
-  packVersion: z.number(),
+  id: v.pipe(v.string(), v.regex(/^[a-z0-9-]+$/)),
+  field: v.picklist(TOPIC_FIELDS),
+  title: v.string(),
+  subjectLang: v.string(),
+  packVersion: v.number(),
 });
 
-export const catalogTopicSchema = z.extend(topicSchema, {
-  itemCounts: z.object({
-    easy: z.number(),
-    normal: z.number(),
-    hard: z.number(),
+export const catalogTopicSchema = v.object({
+  ...topicSchema.entries,
+  itemCounts: v.object({
+    easy: v.number(),
+    normal: v.number(),
+    hard: v.number(),
   }),
-}) satisfies z.ZodMiniType<CatalogTopic>;
+}) satisfies v.GenericSchema<unknown, CatalogTopic>;
 
 /** Any field is valid, so that the server can add one for a later release. */
-export const catalogSchema = z.object({
-  topics: z
-    .array(z.extend(catalogTopicSchema, { field: z.string() }))
-    .check(z.minLength(1)),
+export const catalogSchema = v.object({
+  topics: v.pipe(
+    v.array(v.object({ ...catalogTopicSchema.entries, field: v.string() })),
+    v.minLength(1),
+  ),
 });
 
-export const versionListSchema = z.object({
-  versions: z.array(
-    z.object({
-      version: z.number(),
-      packs: z.array(
-        z.object({
-          explainLang: z.string(),
-          difficulty: z.string(),
-          sha256: z.string(),
+export const versionListSchema = v.object({
+  versions: v.array(
+    v.object({
+      version: v.number(),
+      packs: v.array(
+        v.object({
+          explainLang: v.string(),
+          difficulty: v.string(),
+          sha256: v.string(),
         }),
       ),
     }),
   ),
 });
 
-const questionSchema: z.ZodMiniType<Question> = z.object({
-  id: z.string(),
-  itemId: z.string(),
-  kind: z.enum(["choice", "typed", "gap", "order"]),
-  prompt: z.string(),
+const questionSchema: v.GenericSchema<unknown, Question> = v.object({
+  id: v.string(),
+  itemId: v.string(),
+  kind: v.picklist(["choice", "typed", "gap", "order"]),
+  prompt: v.string(),
   hint: optionalTextSchema,
   options: textListSchema,
-  answer: z.string(),
+  answer: v.string(),
   acceptedAnswers: textListSchema,
   tokens: textListSchema,
 });
 
-const itemSchema: z.ZodMiniType<LessonItem> = z.object({
-  id: z.string(),
-  topicId: z.string(),
-  difficulty: z.enum(DIFFICULTIES),
-  explainLang: z.string(),
-  term: z.string(),
-  meaning: z.string(),
-  example: z.string(),
+const itemSchema: v.GenericSchema<unknown, LessonItem> = v.object({
+  id: v.string(),
+  topicId: v.string(),
+  difficulty: v.picklist(DIFFICULTIES),
+  explainLang: v.string(),
+  term: v.string(),
+  meaning: v.string(),
+  example: v.string(),
   exampleSentence: optionalTextSchema,
   exampleTranslation: optionalTextSchema,
   preciseSense: optionalTextSchema,
   note: optionalTextSchema,
   // Only an answer ends a session.
-  questions: z.array(questionSchema).check(z.minLength(1)),
+  questions: v.pipe(v.array(questionSchema), v.minLength(1)),
 });
 
-export const packSchema: z.ZodMiniType<Pack> = z.object({
+export const packSchema: v.GenericSchema<unknown, Pack> = v.object({
   topic: topicSchema,
-  items: z.array(itemSchema),
+  items: v.array(itemSchema),
 });

@@ -11,17 +11,13 @@ import { useAppContext } from "../../../core/appContext";
 import { RingCheckRow } from "../components/RingCheckRow";
 import { SkyBanner } from "../components/SkyBanner";
 import { TestAlarmButton } from "../components/TestAlarmButton";
-import { refreshRingChecks } from "../services/ringChecks";
-
-const STATUSES_BY_SEVERITY = ["blocked", "warning", "ok"] as const;
+import { refreshRingChecks, sortBySeverity } from "../services/ringChecks";
 
 export function AlarmDiagnosticsScreen() {
   const { t } = useTranslation();
   const context = useAppContext();
   const checks = useAtomValue(ringChecksAtom);
-  const sortedChecks = STATUSES_BY_SEVERITY.flatMap((status) =>
-    checks.filter((check) => check.status === status),
-  );
+  const sortedChecks = sortBySeverity(checks);
   const worstStatus = sortedChecks[0]?.status;
 
   return (

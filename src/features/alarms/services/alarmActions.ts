@@ -8,7 +8,11 @@ import { toIsoString } from "../../../core/time/localTime";
 import type { Alarm, AlarmDraft } from "../../../models/alarm";
 import { commitStatements } from "../../session/services/engineStorage";
 import { reconcileAlarms } from "../../session/services/reconcileAlarms";
-import { getKeptExclusions, scheduleFromNow } from "./alarmOccurrences";
+import {
+  getKeptExclusions,
+  listDueOccurrences,
+  scheduleFromNow,
+} from "./alarmOccurrences";
 import { assertAlarmFits, parseAlarmDraft } from "./alarmValidation";
 
 // Every action stores its change before it shows, and rejects if it cannot.
@@ -46,7 +50,7 @@ export function restoreAlarm(context: AppContext, alarm: Alarm): Promise<void> {
   return editAlarms(context, (alarms) => putAlarm(alarms, alarm));
 }
 
-export function setAlarmEnabled(
+export function saveAlarmEnabled(
   context: AppContext,
   alarmId: string,
   enabled: boolean,
@@ -94,8 +98,16 @@ export async function editAlarms(
       getUtcOffsetMinutes: clock.getUtcOffsetMinutes,
     };
     const previousAlarms = store.get(alarmListAtom);
+    // An occurrence that waits for a lesson is still due, and must stay pending.
+    const dueOccurrences = listDueOccurrences(previousAlarms, moment);
+    const isStillDue = ({ id, enabled, nextOccurrenceAt }: Alarm) =>
+      enabled &&
+      nextOccurrenceAt !== null &&
+      dueOccurrences.some(({ alarm }) => alarm.id === id);
     const alarms = edit(previousAlarms).map((alarm) =>
-      previousAlarms.includes(alarm) ? alarm : scheduleFromNow(alarm, moment),
+      previousAlarms.includes(alarm) || isStillDue(alarm)
+        ? alarm
+        : scheduleFromNow(alarm, moment),
     );
     await commitStatements(context, [
       ...buildAlarmChangeStatements(previousAlarms, alarms),

@@ -6,7 +6,7 @@ import type { Alarm } from "../../../models/alarm";
 import {
   deleteAlarm,
   restoreAlarm,
-  setAlarmEnabled,
+  saveAlarmEnabled,
   setNextOccurrenceSkipped,
 } from "./alarmActions";
 import { listPendingOccurrences } from "./alarmOccurrences";
@@ -21,7 +21,7 @@ export function switchAlarm(
   enabled: boolean,
 ): Promise<boolean> {
   return runCommand(context, async () => {
-    await setAlarmEnabled(context, alarmId, enabled);
+    await saveAlarmEnabled(context, alarmId, enabled);
     showCountdownToast(context, alarmId);
   });
 }

@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import {
   type Alarm,
@@ -11,17 +11,22 @@ import {
   RING_SOUNDS,
 } from "../../../models/alarm";
 
-const alarmDraftSchema = z.object({
-  hour: z.int().check(z.gte(0), z.lte(23)),
-  minute: z.int().check(z.gte(0), z.lte(59)),
-  weekdays: z
-    .array(z.int().check(z.gte(0), z.lte(6)))
-    .check(z.overwrite((weekdays: number[]) => [...new Set(weekdays)].sort())),
-  label: z.string().check(z.trim(), z.maxLength(MAX_LABEL_LENGTH)),
-  sound: z.enum(RING_SOUNDS),
-  topicId: z.string(),
-  questionCount: z.literal(QUESTION_COUNT_OPTIONS),
-  returnMinutes: z.literal(RETURN_MINUTES_OPTIONS),
+function defineIntegerRange(min: number, max: number) {
+  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+}
+
+const alarmDraftSchema = v.object({
+  hour: defineIntegerRange(0, 23),
+  minute: defineIntegerRange(0, 59),
+  weekdays: v.pipe(
+    v.array(defineIntegerRange(0, 6)),
+    v.transform((weekdays) => [...new Set(weekdays)].sort()),
+  ),
+  label: v.pipe(v.string(), v.trim(), v.maxLength(MAX_LABEL_LENGTH)),
+  sound: v.picklist(RING_SOUNDS),
+  topicId: v.string(),
+  questionCount: v.picklist(QUESTION_COUNT_OPTIONS),
+  returnMinutes: v.picklist(RETURN_MINUTES_OPTIONS),
 });
 
 export class AlarmLimitError extends Error {
@@ -41,7 +46,7 @@ export class DuplicateAlarmError extends Error {
 
 /** Returns only the draft's fields, normalized. Throws if one is out of range. */
 export function parseAlarmDraft(draft: AlarmDraft): AlarmDraft {
-  return alarmDraftSchema.parse(draft);
+  return v.parse(alarmDraftSchema, draft);
 }
 
 /** Throws AlarmLimitError or DuplicateAlarmError. */

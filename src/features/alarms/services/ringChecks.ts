@@ -1,7 +1,10 @@
 import { ringChecksAtom } from "../../../atoms/device";
 import { toastAtom } from "../../../atoms/toast";
 import type { AppContext } from "../../../core/appContext";
-import type { RingCheckId } from "../../../core/platform/permissions";
+import type {
+  RingCheck,
+  RingCheckId,
+} from "../../../core/platform/permissions";
 import { runReported } from "../../../core/runReported";
 import { reconcileAlarms } from "../../session/services/reconcileAlarms";
 
@@ -9,6 +12,15 @@ export const PERMISSION_CHECK_IDS: RingCheckId[] = [
   "notifications",
   "exactAlarms",
 ];
+
+const STATUSES_BY_SEVERITY = ["blocked", "warning", "ok"] as const;
+
+/** Worst first. Checks of equal status keep their order. */
+export function sortBySeverity(checks: RingCheck[]): RingCheck[] {
+  return STATUSES_BY_SEVERITY.flatMap((status) =>
+    checks.filter((check) => check.status === status),
+  );
+}
 
 /** Fills ringChecksAtom now, and again on every return to the foreground. */
 export function startRingChecks(context: AppContext): Promise<void> {

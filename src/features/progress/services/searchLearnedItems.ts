@@ -1,9 +1,5 @@
-import { removeAccents } from "../../../core/i18n/removeAccents";
+import { normalizeSearchText } from "../../../core/i18n/normalizeSearchText";
 import type { LearnedItem } from "../../../models/progress";
-
-function normalizeSearchText(text: string): string {
-  return removeAccents(text.toLowerCase()).replaceAll("’", "'");
-}
 
 /**
  * Returns a function that filters the items by term and meaning, ignoring case and
@@ -12,7 +8,7 @@ function normalizeSearchText(text: string): string {
 export function createItemSearch(items: LearnedItem[]) {
   let searchTexts: string[] | undefined;
   return (query: string): LearnedItem[] => {
-    const normalizedQuery = normalizeSearchText(query.trim());
+    const normalizedQuery = normalizeSearchText(query);
     if (normalizedQuery === "") {
       return items;
     }

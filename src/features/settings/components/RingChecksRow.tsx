@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { ringChecksAtom } from "../../../atoms/device";
 import { ListRow } from "../../../components/ListRow";
-import type { RingCheck } from "../../../core/platform/permissions";
+import { sortBySeverity } from "../../alarms/services/ringChecks";
 
 const STATUS_APPEARANCES = {
   ok: { icon: "shield-check-outline", tone: "tertiary" },
@@ -12,19 +12,11 @@ const STATUS_APPEARANCES = {
   blocked: { icon: "shield-alert-outline", tone: "error" },
 } as const;
 
-function getWorstStatus(checks: RingCheck[]): RingCheck["status"] {
-  const statuses = checks.map(({ status }) => status);
-  if (statuses.includes("blocked")) {
-    return "blocked";
-  }
-  return statuses.includes("warning") ? "warning" : "ok";
-}
-
 export function RingChecksRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const checks = useAtomValue(ringChecksAtom);
-  const worstStatus = getWorstStatus(checks);
+  const worstStatus = sortBySeverity(checks)[0]?.status ?? "ok";
   const count = checks.filter(({ status }) => status !== "ok").length;
   const { icon, tone } = STATUS_APPEARANCES[worstStatus];
 

@@ -1,5 +1,5 @@
 import { atom } from "jotai";
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { userSettingsAtom } from "../../../atoms/settings";
 import type { AppContext } from "../../../core/appContext";
@@ -19,16 +19,16 @@ const storedSettingsAtom = atom(DEFAULT_USER_SETTINGS);
 
 /** Each invalid field falls back to its default, and the others are kept. */
 function createSettingsSchema(defaults: UserSettings) {
-  return z.object({
-    explainLang: z.catch(z.enum(LESSON_LANGUAGES), defaults.explainLang),
-    difficulty: z.catch(z.enum(DIFFICULTIES), defaults.difficulty),
-    sleepVolume: z.catch(
-      z.number().check(z.gte(0), z.lte(1)),
+  return v.object({
+    explainLang: v.fallback(v.picklist(LESSON_LANGUAGES), defaults.explainLang),
+    difficulty: v.fallback(v.picklist(DIFFICULTIES), defaults.difficulty),
+    sleepVolume: v.fallback(
+      v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
       defaults.sleepVolume,
     ),
-    theme: z.catch(z.enum(THEME_PREFERENCES), defaults.theme),
-    hasCompletedOnboarding: z.catch(
-      z.boolean(),
+    theme: v.fallback(v.picklist(THEME_PREFERENCES), defaults.theme),
+    hasCompletedOnboarding: v.fallback(
+      v.boolean(),
       defaults.hasCompletedOnboarding,
     ),
   });

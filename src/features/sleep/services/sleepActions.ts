@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { sessionAtom } from "../../../atoms/alarms";
 import { limitsAtom, paywallRequestAtom } from "../../../atoms/subscription";
@@ -21,9 +21,9 @@ import { prepareSoundFile } from "./soundFiles";
 
 const SELECTION_KEY = "sleepSelection";
 
-const selectionSchema = z.object({
-  soundId: z.enum(SLEEP_SOUND_IDS),
-  mode: z.enum(SLEEP_MODES),
+const selectionSchema = v.object({
+  soundId: v.picklist(SLEEP_SOUND_IDS),
+  mode: v.picklist(SLEEP_MODES),
 });
 
 export async function loadSleepSelection(context: AppContext): Promise<void> {

@@ -1,5 +1,5 @@
 import { atom } from "jotai";
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import {
   DownloadError,
@@ -21,16 +21,16 @@ import { SLEEP_SOUND_IDS, type SleepSoundId } from "../sleepModel";
 const DIGESTS_KEY = "sleepSoundDigests";
 
 // A digest becomes part of a file name.
-const sha256Schema = z.string().check(z.regex(/^[0-9a-f]{64}$/));
-const digestsSchema = z.partialRecord(z.enum(SLEEP_SOUND_IDS), sha256Schema);
-const catalogSchema = z.object({
-  sounds: z.array(
+const sha256Schema = v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/));
+const digestsSchema = v.record(v.picklist(SLEEP_SOUND_IDS), sha256Schema);
+const catalogSchema = v.object({
+  sounds: v.array(
     // Any id is valid, so that the server can add a sound for a later release.
-    z.object({ id: z.string(), byteSize: z.number(), sha256: sha256Schema }),
+    v.object({ id: v.string(), byteSize: v.number(), sha256: sha256Schema }),
   ),
 });
 
-type CatalogSound = z.infer<typeof catalogSchema>["sounds"][number];
+type CatalogSound = v.InferOutput<typeof catalogSchema>["sounds"][number];
 
 /** The server's sounds, as last fetched. */
 const catalogAtom = atom<CatalogSound[]>([]);

@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { entitlementAtom, limitsAtom } from "../../../atoms/subscription";
 import type { AppContext } from "../../../core/appContext";
@@ -18,11 +18,11 @@ import { waitForStore } from "./storeRequest";
 const ENTITLEMENT_KEY = "entitlement";
 const CACHE_LIFETIME_MS = 7 * DAY_MS;
 
-const entitlementSchema = z.object({
-  isPro: z.boolean(),
-  productId: z.nullable(z.string()),
-  expiresAt: z.nullable(z.string()),
-  lastCheckedAt: z.string(),
+const entitlementSchema = v.object({
+  isPro: v.boolean(),
+  productId: v.nullable(v.string()),
+  expiresAt: v.nullable(v.string()),
+  lastCheckedAt: v.string(),
 });
 
 export function getEntitlementLimits(

@@ -1,3 +1,5 @@
+import * as v from "valibot";
+
 import { DownloadError } from "../../../core/api/downloadError";
 import { downloadVerifiedFile } from "../../../core/api/downloadVerifiedFile";
 import { fetchJson } from "../../../core/api/fetchJson";
@@ -79,7 +81,7 @@ async function fetchPackFile(
 
 function parsePack(json: string): Pack {
   try {
-    return packSchema.parse(JSON.parse(json));
+    return v.parse(packSchema, JSON.parse(json));
   } catch {
     throw new DownloadError("invalid", "The body does not match packSchema");
   }

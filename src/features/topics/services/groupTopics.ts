@@ -1,5 +1,5 @@
 import { TOPIC_FIELDS } from "../../../core/api/topicSchemas";
-import { removeAccents } from "../../../core/i18n/removeAccents";
+import { normalizeSearchText } from "../../../core/i18n/normalizeSearchText";
 import type { Topic, TopicField } from "../../../models/lesson";
 
 export interface TopicGroup {
@@ -13,11 +13,11 @@ export function groupTopics(
   query: string,
   getFieldName: (field: TopicField) => string,
 ): TopicGroup[] {
-  const normalizedQuery = normalizeText(query.trim());
+  const normalizedQuery = normalizeSearchText(query);
   const matches = topics
     .filter(({ title, field }) =>
       [title, getFieldName(field)].some((text) =>
-        normalizeText(text).includes(normalizedQuery),
+        normalizeSearchText(text).includes(normalizedQuery),
       ),
     )
     .sort((first, second) => first.title.localeCompare(second.title));
@@ -25,8 +25,4 @@ export function groupTopics(
     field,
     topics: matches.filter((topic) => topic.field === field),
   })).filter((group) => group.topics.length > 0);
-}
-
-function normalizeText(text: string): string {
-  return removeAccents(text.toLowerCase());
 }

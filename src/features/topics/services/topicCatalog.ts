@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { fetchedCatalogsAtom, lessonLanguageAtom } from "../../../atoms/topics";
 import {
@@ -18,9 +18,9 @@ import { type CatalogTopic, LESSON_LANGUAGES } from "../../../models/lesson";
 
 const CATALOGS_KEY = "topicCatalogs";
 
-const catalogsSchema = z.partialRecord(
-  z.enum(LESSON_LANGUAGES),
-  z.array(catalogTopicSchema),
+const catalogsSchema = v.record(
+  v.picklist(LESSON_LANGUAGES),
+  v.array(catalogTopicSchema),
 );
 
 export async function loadCachedCatalogs(context: AppContext): Promise<void> {
