@@ -32,10 +32,11 @@ export function getNextRingTime(
   getUtcOffsetMinutes: GetUtcOffsetMinutes,
 ): number {
   const instantMs = getNextOccurrence(alarm, afterMs, getUtcOffsetMinutes);
-  const isExcluded =
-    toIsoString(instantMs) === alarm.lastFiredAt ||
-    toLocalDateTime(instantMs, getUtcOffsetMinutes) ===
-      alarm.skippedOccurrenceAt;
+  const isSkipped =
+    alarm.skippedOccurrenceAt !== null &&
+    resolveLocalDateTime(alarm.skippedOccurrenceAt, getUtcOffsetMinutes) ===
+      instantMs;
+  const isExcluded = isSkipped || toIsoString(instantMs) === alarm.lastFiredAt;
   return isExcluded
     ? getNextRingTime(alarm, instantMs, getUtcOffsetMinutes)
     : instantMs;

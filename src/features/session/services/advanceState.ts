@@ -27,7 +27,7 @@ interface StateAdvance {
   missedOccurrences: Occurrence[];
 }
 
-/** Applies whatever is due by the clock. It reads lessons, and writes nothing. */
+/** Applies whatever is due by the clock. The caller publishes and commits the result. */
 export async function advanceState(
   context: AppContext,
   state: EngineState,

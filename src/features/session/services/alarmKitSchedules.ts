@@ -1,4 +1,9 @@
-import { getLocalWeekday } from "../../../core/time/localTime";
+import {
+  getLocalWeekday,
+  toLocalDateTime,
+  toTimeOfDay,
+} from "../../../core/time/localTime";
+import { getNextOccurrence } from "../../../core/time/occurrence";
 import type { Alarm } from "../../../models/alarm";
 import {
   getNextRingTime,
@@ -24,14 +29,44 @@ export function planAlarmKitSchedules(
   return listPendingOccurrences(alarms, getUtcOffsetMinutes).flatMap(
     ({ alarm, instantMs }) => {
       const triggers = planAlarmKitSchedule(alarm, environment);
-      return instantMs <= nowMs
-        ? [
-            planOccurrence({ alarm, instantMs: instantMs + MAX_DEFERRAL_MS }),
-            ...triggers,
-          ]
-        : triggers;
+      if (instantMs > nowMs) {
+        return triggers;
+      }
+      // It waits for a lesson. A new one-time schedule would ring tomorrow as well.
+      return [
+        planOccurrence({ alarm, instantMs: instantMs + MAX_DEFERRAL_MS }),
+        ...(alarm.weekdays.length > 0 ? triggers : []),
+      ];
     },
   );
+}
+
+/**
+ * Makes a return of a future occurrence follow the time zone, as the occurrence does.
+ * It stays a timestamp if every wall-clock schedule would fire on an earlier day.
+ */
+export function convertToWallClock(
+  trigger: PlannedTrigger,
+  { nowMs, getUtcOffsetMinutes }: EngineEnvironment,
+): PlannedTrigger {
+  if (trigger.timing.type !== "timestamp") {
+    return trigger;
+  }
+  const { fireAtMs } = trigger.timing;
+  const time = toTimeOfDay(fireAtMs, getUtcOffsetMinutes);
+  const weekday = getLocalWeekday(
+    toLocalDateTime(fireAtMs, getUtcOffsetMinutes),
+  );
+  const schedule = [
+    { ...time, weekdays: [] },
+    { ...time, weekdays: [weekday] },
+  ].find(
+    (candidate) =>
+      getNextOccurrence(candidate, nowMs, getUtcOffsetMinutes) === fireAtMs,
+  );
+  return schedule
+    ? { ...trigger, timing: { type: "wallClock", schedule } }
+    : trigger;
 }
 
 function planAlarmKitSchedule(

@@ -1,3 +1,7 @@
+import {
+  resolveWallClockMs,
+  toWallClockMs,
+} from "../../../core/time/localTime";
 import { type Alarm, DEFAULT_RING_SOUND } from "../../../models/alarm";
 import { isSessionOpen } from "../../../models/session";
 import {
@@ -6,7 +10,7 @@ import {
   listPendingOccurrences,
   type Occurrence,
 } from "../../alarms/services/alarmOccurrences";
-import { planAlarmKitSchedules } from "./alarmKitSchedules";
+import { convertToWallClock, planAlarmKitSchedules } from "./alarmKitSchedules";
 import {
   type EngineEnvironment,
   type EngineState,
@@ -47,10 +51,7 @@ export function computeTriggers(
   const followUps =
     sessionTriggers.length > 0 || nextOccurrence === undefined
       ? sessionTriggers
-      : planFollowUps(
-          nextOccurrence.alarm,
-          getOccurrenceSchedule(nextOccurrence, environment),
-        );
+      : planOccurrenceFollowUps(nextOccurrence, environment);
   const triggers = [...planTestAlarm(state), ...followUps];
 
   switch (environment.schedulerKind) {
@@ -68,7 +69,9 @@ export function computeTriggers(
       const freeSlotCount = IOS_TRIGGER_COUNT - triggers.length;
       return [
         ...planLimitedOccurrences(occurrences, freeSlotCount),
-        ...triggers,
+        ...triggers.filter(
+          (trigger) => !isFiredEarlyByIos(trigger, environment),
+        ),
       ];
     }
   }
@@ -127,18 +130,32 @@ function planOpenSession(
   }
 
   // The app's player has not taken over, so the first ring's chain continues.
+  // AlarmKit has no chain, but a deferred occurrence still needs its alert.
+  const startMs = Date.parse(session.firedAt);
+  const { returnMinutes } = session;
+  const chainTimes =
+    schedulerKind === "alarmKit"
+      ? [startMs + MAX_DEFERRAL_MS]
+      : listChainTimes({ startMs, returnMinutes, schedulerKind });
   const chainEndMs = returnSchedule?.startMs ?? Infinity;
-  const chainTriggers = listChainTimes({
-    startMs: Date.parse(session.firedAt),
-    returnMinutes: session.returnMinutes,
-    schedulerKind,
-  })
+  const chainTriggers = chainTimes
     .filter((linkMs) => linkMs > nowMs && linkMs < chainEndMs)
     .map((linkMs) => planTimestamp("chain", session, linkMs));
   return [...chainTriggers, ...returnTriggers].slice(
     0,
     IOS_SESSION_TRIGGER_COUNT,
   );
+}
+
+function planOccurrenceFollowUps(
+  occurrence: Occurrence,
+  environment: EngineEnvironment,
+): PlannedTrigger[] {
+  const schedule = getOccurrenceSchedule(occurrence, environment);
+  const triggers = planFollowUps(occurrence.alarm, schedule);
+  return environment.schedulerKind === "alarmKit"
+    ? triggers.map((trigger) => convertToWallClock(trigger, environment))
+    : triggers;
 }
 
 function planFollowUps(
@@ -178,6 +195,19 @@ function planLimitedOccurrences(
       instantMs,
     );
   });
+}
+
+/** An iOS notification fires at a local time, so at its first pass if DST repeats it. */
+function isFiredEarlyByIos(
+  { timing }: PlannedTrigger,
+  { nowMs, getUtcOffsetMinutes }: EngineEnvironment,
+): boolean {
+  if (timing.type !== "timestamp") {
+    return false;
+  }
+  const wallClockMs = toWallClockMs(timing.fireAtMs, getUtcOffsetMinutes);
+  const firstPassMs = resolveWallClockMs(wallClockMs, getUtcOffsetMinutes);
+  return nowMs < firstPassMs && firstPassMs < timing.fireAtMs;
 }
 
 function planTestAlarm({ testAlarmMs }: EngineState): PlannedTrigger[] {

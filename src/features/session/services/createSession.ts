@@ -1,11 +1,13 @@
 import { nanoid } from "nanoid/non-secure";
 
 import type { AppContext } from "../../../core/appContext";
+import { runReported } from "../../../core/runReported";
 import { toIsoString } from "../../../core/time/localTime";
 import { DEFAULT_RING_SOUND } from "../../../models/alarm";
 import type { AlarmSession, SessionLesson } from "../../../models/session";
 import type { Occurrence } from "../../alarms/services/alarmOccurrences";
 import { type EngineEnvironment, getOccurrenceSchedule } from "./engineState";
+import { commitStatements, fallbackSessionAtom } from "./engineStorage";
 import { getNextReturnAt } from "./reduceSession";
 import { countFiredReturns } from "./ringSchedule";
 import { selectLessons, selectStarterLessons } from "./selectLessons";
@@ -19,6 +21,8 @@ export async function createAlarmSession(
   const { limits, nowMs } = environment;
   const schedule = getOccurrenceSchedule(occurrence, environment);
   const questionCount = Math.min(alarm.questionCount, limits.maxQuestionCount);
+  // The answer that ends a deferral must retire its item before the next is selected.
+  await runReported(context, "commit state", () => commitStatements(context));
   const lessons = await selectLessons(context, alarm.topicId, questionCount);
   return {
     ...buildFreeSession(instantMs, lessons),
@@ -47,7 +51,10 @@ export async function createFallbackSession(
   context: AppContext,
   firedAtMs: number,
 ): Promise<AlarmSession> {
-  return buildFreeSession(firedAtMs, await selectStarterLessons(context, 1));
+  const lessons = await selectStarterLessons(context, 1);
+  const session = buildFreeSession(firedAtMs, lessons);
+  context.store.set(fallbackSessionAtom, session);
+  return session;
 }
 
 function buildFreeSession(

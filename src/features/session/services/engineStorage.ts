@@ -1,5 +1,5 @@
 import { atom } from "jotai";
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import {
   alarmListAtom,
@@ -7,23 +7,39 @@ import {
   storageStatusAtom,
   testAlarmTimeAtom,
 } from "../../../atoms/alarms";
+import { limitsAtom } from "../../../atoms/subscription";
 import { userTopicsAtom } from "../../../atoms/topics";
 import type { AppContext } from "../../../core/appContext";
-import { selectAlarms } from "../../../core/database/alarmTable";
+import {
+  buildAlarmChangeStatements,
+  selectAlarms,
+} from "../../../core/database/alarmTable";
 import { migrateDatabase } from "../../../core/database/migrations";
-import { selectOpenSession } from "../../../core/database/sessionTable";
+import {
+  buildSessionStatement,
+  selectOpenSession,
+} from "../../../core/database/sessionTable";
 import { selectUserTopics } from "../../../core/database/userTopicTable";
-import type { SqlStatement } from "../../../core/platform/dependencies";
+import type {
+  SqlDriver,
+  SqlStatement,
+} from "../../../core/platform/dependencies";
 import { readStoredValue, writeStoredValue } from "../../../core/storedValue";
+import type { AlarmSession } from "../../../models/session";
 import { loadUserSettings } from "../../settings/services/userSettings";
 import { loadEntitlement } from "../../subscription/services/entitlement";
+import { consumeOccurrences } from "./consumeOccurrences";
 import type { EngineState } from "./engineState";
 import { reduceSession } from "./reduceSession";
+import { runWithTimeout, withTimeout } from "./withTimeout";
 
 const TEST_ALARM_KEY = "testAlarmMs";
 
 /** Writes that the database has not accepted yet, oldest first. */
 const unsavedStatementsAtom = atom<SqlStatement[]>([]);
+
+/** The last session that rang while the database could not be loaded. */
+export const fallbackSessionAtom = atom<AlarmSession | null>(null);
 
 /**
  * Fills the atoms from storage, once per process. From then on they are a
@@ -31,31 +47,69 @@ const unsavedStatementsAtom = atom<SqlStatement[]>([]);
  */
 export async function loadEngineState(context: AppContext): Promise<void> {
   const { clock, crashReporter, sqlDriver, store } = context;
-  const [testAlarmMs] = await Promise.all([
-    readStoredValue(context, TEST_ALARM_KEY, z.nullable(z.number())),
-    loadUserSettings(context),
-    loadEntitlement(context),
-  ]);
+  const storedValues = await runWithTimeout(context, "load stored values", () =>
+    Promise.all([
+      readStoredValue(context, TEST_ALARM_KEY, v.nullable(v.number())),
+      loadUserSettings(context),
+      loadEntitlement(context),
+    ]),
+  );
   try {
-    await migrateDatabase(sqlDriver);
-    const [alarms, session, userTopics] = await Promise.all([
-      selectAlarms(sqlDriver),
-      selectOpenSession(sqlDriver),
-      selectUserTopics(sqlDriver),
-    ]);
+    const [alarms, session, userTopics] = await withTimeout(
+      context,
+      readDatabase(sqlDriver),
+    );
     store.set(userTopicsAtom, userTopics);
     publishEngineState(context, {
       alarms,
       session:
         session &&
         reduceSession(session, { type: "interrupted" }, clock.getNowMs()),
-      testAlarmMs: testAlarmMs ?? null,
+      testAlarmMs: storedValues?.[0] ?? null,
     });
+    await discardAnsweredRings(context);
     store.set(storageStatusAtom, "ready");
   } catch (error) {
     crashReporter.reportError(error, "load database");
     store.set(storageStatusAtom, "failed");
   }
+}
+
+/** Keeps what rang as a fallback session from ringing again once the database loads. */
+async function discardAnsweredRings(context: AppContext): Promise<void> {
+  const { clock, store, triggerScheduler } = context;
+  const fallbackSession = store.get(fallbackSessionAtom);
+  if (fallbackSession === null) {
+    return;
+  }
+  const storedState = getEngineState(context);
+  const state = { ...storedState, session: null };
+  const nowMs = Date.parse(fallbackSession.firedAt);
+  const { alarms } = consumeOccurrences(state, {
+    nowMs,
+    getUtcOffsetMinutes: clock.getUtcOffsetMinutes,
+    limits: store.get(limitsAtom),
+    schedulerKind: await triggerScheduler.getKind(),
+  });
+  publishEngineState(context, { ...state, alarms });
+  queueStatements(context, buildAlarmChangeStatements(state.alarms, alarms));
+  if (storedState.session && storedState.session.id !== fallbackSession.id) {
+    const expiredSession = reduceSession(
+      storedState.session,
+      { type: "expired" },
+      nowMs,
+    );
+    queueStatements(context, [buildSessionStatement(expiredSession)]);
+  }
+}
+
+async function readDatabase(sqlDriver: SqlDriver) {
+  await migrateDatabase(sqlDriver);
+  return Promise.all([
+    selectAlarms(sqlDriver),
+    selectOpenSession(sqlDriver),
+    selectUserTopics(sqlDriver),
+  ]);
 }
 
 export function getEngineState({ store }: AppContext): EngineState {
@@ -92,12 +146,13 @@ export function queueStatements(
  * it rejects, and only the queued statements are tried again later.
  */
 export async function commitStatements(
-  { sqlDriver, store }: AppContext,
+  context: AppContext,
   statements: SqlStatement[] = [],
 ): Promise<void> {
+  const { sqlDriver, store } = context;
   const batch = [...store.get(unsavedStatementsAtom), ...statements];
   if (batch.length > 0) {
-    await sqlDriver.executeBatch(batch);
+    await withTimeout(context, sqlDriver.executeBatch(batch));
     store.set(unsavedStatementsAtom, []);
   }
 }
@@ -106,5 +161,8 @@ export function writeTestAlarmTime(
   context: AppContext,
   testAlarmMs: number | null,
 ): Promise<void> {
-  return writeStoredValue(context, TEST_ALARM_KEY, testAlarmMs);
+  return withTimeout(
+    context,
+    writeStoredValue(context, TEST_ALARM_KEY, testAlarmMs),
+  );
 }

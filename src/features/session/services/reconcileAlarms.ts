@@ -26,6 +26,7 @@ import {
 import { getNextDeadline } from "./getNextDeadline";
 import { hasTakenOverRing, isPlayerRinging, syncRing } from "./ringer";
 import { cancelFollowUpTriggers, syncTriggers } from "./syncTriggers";
+import { runWithTimeout, withTimeout } from "./withTimeout";
 
 const mutexAtom = atom(() => new Mutex());
 const deadlineTimerAtom = atom<{ cancel: Unsubscribe } | null>(null);
@@ -62,7 +63,7 @@ async function reconcile(context: AppContext): Promise<void> {
   const { triggerScheduler } = context;
   // Read before the clock, so that each of these triggers is due by nowMs.
   const deliveredIds =
-    (await runReported(context, "list delivered triggers", () =>
+    (await runWithTimeout(context, "list delivered triggers", () =>
       triggerScheduler.getDeliveredTriggerIds(),
     )) ?? [];
   const environment = await readEnvironment(context);
@@ -84,13 +85,13 @@ async function reconcile(context: AppContext): Promise<void> {
   }
   await notifyMissed(context, missedOccurrences);
 
-  await runReported(context, "commit state", async () => {
-    await commitStatements(context);
-    if (state.testAlarmMs !== previousState.testAlarmMs) {
-      await writeTestAlarmTime(context, state.testAlarmMs);
-    }
-  });
-  await updateTriggers(context, state, environment);
+  await runReported(context, "commit state", () => commitStatements(context));
+  if (state.testAlarmMs !== previousState.testAlarmMs) {
+    await runReported(context, "write test alarm", () =>
+      writeTestAlarmTime(context, state.testAlarmMs),
+    );
+  }
+  await withTimeout(context, updateTriggers(context, state, environment));
 }
 
 async function readEnvironment(
@@ -136,11 +137,13 @@ async function dismissTriggers(
   context: AppContext,
   ids: string[],
 ): Promise<void> {
-  for (const id of ids) {
-    await runReported(context, "dismiss trigger", () =>
-      context.triggerScheduler.dismissDeliveredTrigger(id),
-    );
-  }
+  await Promise.all(
+    ids.map((id) =>
+      runWithTimeout(context, "dismiss trigger", () =>
+        context.triggerScheduler.dismissDeliveredTrigger(id),
+      ),
+    ),
+  );
 }
 
 async function notifyMissed(
@@ -151,7 +154,7 @@ async function notifyMissed(
   const { uses24HourClock } = store.get(deviceLocaleAtom);
   for (const { alarm } of occurrences) {
     const time = formatTimeOfDay(alarm, uses24HourClock, i18n.t);
-    await runReported(context, "show missed alarm", () =>
+    await runWithTimeout(context, "show missed alarm", () =>
       notifier.showMissedAlarm({
         title: i18n.t("session.notification.missed"),
         body: [time, alarm.label].filter(Boolean).join(" · "),

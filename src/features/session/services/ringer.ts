@@ -6,11 +6,11 @@ import type {
   Playback,
   Unsubscribe,
 } from "../../../core/platform/dependencies";
-import { runReported } from "../../../core/runReported";
 import { SECOND_MS } from "../../../core/time/durations";
 import { type AlarmSession, isSessionAudible } from "../../../models/session";
 import type { RingActivity } from "./getDueSessionEvent";
 import { isSessionInProgress } from "./reduceSession";
+import { runWithTimeout, withTimeout } from "./withTimeout";
 
 const FULL_VOLUME = 1;
 const DUCKED_VOLUME = 0.25;
@@ -78,7 +78,7 @@ export async function syncRing(
 
   if (session === null || key === null) {
     store.set(ringAtom, null);
-    await runReported(context, "hide ring", () => notifier.hideRing());
+    await runWithTimeout(context, "hide ring", () => notifier.hideRing());
     return;
   }
   const ring: Ring = {
@@ -153,13 +153,19 @@ async function startSound(
     ring.hasFallback = await showRingNotification(context, session, true);
     return;
   }
+  const pendingPlayback = audioPlayer.playRingSound(session.sound, {
+    volume: FULL_VOLUME,
+    onError: startFallback,
+  });
   try {
-    ring.playback = await audioPlayer.playRingSound(session.sound, {
-      volume: FULL_VOLUME,
-      onError: startFallback,
-    });
+    ring.playback = await withTimeout(context, pendingPlayback);
     ring.hasFallback = false;
   } catch (error) {
+    // Nothing else would stop a sound that starts after the timeout.
+    pendingPlayback.then(
+      (playback) => playback.stop(),
+      () => {},
+    );
     await startFallback(error);
   }
 }
@@ -175,7 +181,7 @@ async function showRingNotification(
     title: label || i18n.t("session.notification.title"),
     body: i18n.t("session.notification.body.occurrence"),
   };
-  const isShown = await runReported(context, "show ring", async () => {
+  const isShown = await runWithTimeout(context, "show ring", async () => {
     await notifier.showRing(text, hasSound ? sound : null);
     return true;
   });

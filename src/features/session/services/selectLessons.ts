@@ -9,11 +9,11 @@ import {
   selectItemCandidates,
 } from "../../../core/database/packTables";
 import { selectRetirementTimes } from "../../../core/database/progressTables";
-import { runReported } from "../../../core/runReported";
 import { getStarterContent } from "../../../core/starterContent";
 import type { SessionLesson } from "../../../models/session";
 import { getTaughtTopicId } from "../../topics/services/taughtTopic";
 import { shuffleItems } from "./shuffle";
+import { runWithTimeout } from "./withTimeout";
 
 /**
  * Returns from 1 to count lessons, without the network and even if storage fails.
@@ -25,7 +25,7 @@ export async function selectLessons(
   topicId: string | null,
   count: number,
 ): Promise<SessionLesson[]> {
-  const candidates = await runReported(context, "select items", () =>
+  const candidates = await runWithTimeout(context, "select items", () =>
     selectStoredCandidates(context, topicId, count),
   );
   return candidates?.length
@@ -42,7 +42,7 @@ export async function selectStarterLessons(
   const { topic, items } = getStarterContent(explainLang).pack;
   const levelItems = items.filter((item) => item.difficulty === difficulty);
 
-  const retirementTimes = await runReported(context, "select progress", () =>
+  const retirementTimes = await runWithTimeout(context, "select progress", () =>
     selectRetirementTimes(
       context.sqlDriver,
       levelItems.map(({ id }) => id),

@@ -8,15 +8,25 @@ import { RING_WINDOW_MS } from "./ringSchedule";
 
 const FOLLOW_UP_PURPOSES: TriggerPurpose[] = ["chain", "return"];
 
+interface TriggerTexts {
+  title: string;
+  body: Record<TriggerPurpose, string>;
+  openLabel: string;
+}
+
 /** Creates and cancels only the difference between the plan and the OS's triggers. */
 export async function syncTriggers(
   context: AppContext,
   plannedTriggers: PlannedTrigger[],
 ): Promise<void> {
-  const { triggerScheduler } = context;
+  const { i18n, triggerScheduler } = context;
+  const texts = {
+    ...i18n.t("session.notification", { returnObjects: true }),
+    openLabel: i18n.t("session.startLesson"),
+  };
   const expectedTriggers = new Map(
     plannedTriggers
-      .map((planned) => buildTrigger(context, planned))
+      .map((planned) => buildTrigger(planned, texts))
       .map((trigger) => [trigger.id, trigger]),
   );
   const pendingIds = await triggerScheduler.getPendingTriggerIds();
@@ -60,15 +70,15 @@ async function cancelTriggers(
 }
 
 function buildTrigger(
-  { i18n }: AppContext,
   { purpose, timing, label, sound }: PlannedTrigger,
+  texts: TriggerTexts,
 ): Trigger {
   const content = {
     timing,
     sound,
-    title: label || i18n.t("session.notification.title"),
-    body: i18n.t(`session.notification.body.${purpose}`),
-    openLabel: i18n.t("session.startLesson"),
+    title: label || texts.title,
+    body: texts.body[purpose],
+    openLabel: texts.openLabel,
     timeoutMs: RING_WINDOW_MS,
   };
   const timingKey = timing.type === "timestamp" ? timing.fireAtMs : timing.type;
