@@ -3,8 +3,8 @@ import { buildAlarmDraft } from "../../dev/seedUser";
 import { HOUR_MS } from "../../src/core/time/durations";
 import {
   saveAlarm,
-  setNextOccurrenceSkipped,
   saveAlarmEnabled,
+  setNextOccurrenceSkipped,
 } from "../../src/features/alarms/services/alarmActions";
 import { listPendingOccurrences } from "../../src/features/alarms/services/alarmOccurrences";
 import { reconcileAlarms } from "../../src/features/session/services/reconcileAlarms";

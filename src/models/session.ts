@@ -2,12 +2,7 @@ import type { RingSound } from "./alarm";
 import type { LessonItem, Question, Topic } from "./lesson";
 
 export type SessionState =
-  | "ringing"
-  | "lesson"
-  | "challenge"
-  | "snoozedUnsolved"
-  | "solved"
-  | "expired";
+  "ringing" | "lesson" | "challenge" | "snoozedUnsolved" | "solved" | "expired";
 
 /** A copy of the content, so that a pack update cannot change an open session. */
 export interface SessionLesson {

@@ -4,7 +4,7 @@ import type { PreviewOptions } from "../../../dev/preview/previewApi";
 import type { UserSeed } from "../../../dev/seedUser";
 import type { Pack } from "../../../src/models/lesson";
 
-export const DEFAULT_NOW = "2027-01-11T22:42:00Z";
+const DEFAULT_NOW = "2027-01-11T22:42:00Z";
 
 export interface OpenOptions extends Omit<PreviewOptions, "seed"> {
   /** Without it, the app starts as a fresh install. topicIds are fetched from the server. */

@@ -3,8 +3,8 @@ import {
   deleteAlarm,
   restoreAlarm,
   saveAlarm,
-  setNextOccurrenceSkipped,
   saveAlarmEnabled,
+  setNextOccurrenceSkipped,
 } from "../../../src/features/alarms/services/alarmActions";
 import {
   AlarmLimitError,
