@@ -128,8 +128,10 @@ describe("android", () => {
 
   test("a cleared trigger whose time has passed is dropped", async () => {
     const { phone, dependencies } = await launchWithTrigger("android");
+    phone.killProcess();
     getAndroid(phone).clearAlarmsAndNotifications();
     await advanceTo(phone, "07:05");
+    await phone.openApp();
 
     expect(await dependencies.triggerScheduler.getPendingTriggerIds()).toEqual(
       [],

@@ -15,7 +15,6 @@ export class FakeAndroid implements FakeOs {
   isSessionWindowEnabled = false;
   isVibrating = false;
   private areSilenceKeysEnabled = false;
-  private hasAlarmMarker = false;
   private isUnlockedSinceBoot = true;
   private isActivityBehindLockScreen = false;
 
@@ -124,7 +123,6 @@ export class FakeAndroid implements FakeOs {
     this.notifee.disarmTriggers();
     this.notifee.displayed.clear();
     this.directBoot.stop();
-    this.hasAlarmMarker = false;
   }
 
   setExactAlarmsAllowed(isAllowed: boolean): void {
@@ -192,8 +190,6 @@ export class FakeAndroid implements FakeOs {
       openSettings: async (action) => {
         this.openedSettingsActions.push(action);
       },
-      hasAlarmMarker: () => this.hasAlarmMarker,
-      setAlarmMarker: () => (this.hasAlarmMarker = true),
       saveDirectBootTrigger: (id, fireAtMs, timeoutMs, channelId) =>
         this.directBoot.triggers.set(id, { fireAtMs, timeoutMs, channelId }),
       removeDirectBootTrigger: (id) => this.directBoot.triggers.delete(id),

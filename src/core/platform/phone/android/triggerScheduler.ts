@@ -22,6 +22,10 @@ export async function canScheduleExactAlarms(): Promise<boolean> {
 }
 
 export function createTriggerScheduler(native: Spec): TriggerScheduler {
+  // A force stop, a reboot, an update and a revoked permission each clear the
+  // app's alarms and end its process. AlarmManager cannot list what it holds.
+  let hasRestoredTriggers = false;
+
   async function armTrigger(trigger: TimestampTrigger) {
     const channelId = getRingChannelId(trigger.sound);
     await createNotifeeTrigger(
@@ -58,9 +62,7 @@ export function createTriggerScheduler(native: Spec): TriggerScheduler {
         await cancelTrigger(trigger.id);
       }
     }
-    if (canArm) {
-      native.setAlarmMarker();
-    }
+    hasRestoredTriggers = canArm;
     return armedIds;
   }
 
@@ -68,7 +70,7 @@ export function createTriggerScheduler(native: Spec): TriggerScheduler {
     getKind: async () => "android",
     async getPendingTriggerIds() {
       const canArm = await canScheduleExactAlarms();
-      return canArm && native.hasAlarmMarker()
+      return canArm && hasRestoredTriggers
         ? notifee.getTriggerNotificationIds()
         : restoreTriggers(canArm);
     },
