@@ -53,6 +53,17 @@ test("Kotlin starts the headless task that JavaScript registers", () => {
   );
 });
 
+test("Info.plist names the scene delegate that Swift declares", () => {
+  expect(
+    findAll("ios/Wakelore/Info.plist", /\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g),
+  ).toEqual(
+    findAll(
+      "ios/Wakelore/SceneDelegate.swift",
+      /class (\w+): .*UIWindowSceneDelegate/g,
+    ),
+  );
+});
+
 test.each(["backup_rules", "data_extraction_rules"])(
   "%s includes only the database and the settings",
   (name) => {
