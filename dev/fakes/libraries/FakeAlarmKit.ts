@@ -14,6 +14,8 @@ export class FakeAlarmKit {
   isAuthorized = true;
   /** The real limit is not documented. */
   maxAlarmCount = 100;
+  /** How long after its time an alarm starts alerting. */
+  alertDelayMs = 0;
   private readonly alarms = new Set<ScheduledAlarm>();
 
   constructor(
@@ -82,7 +84,7 @@ export class FakeAlarmKit {
   private arm(alarm: ScheduledAlarm): void {
     const { clock } = this.host;
     const { timing } = alarm.trigger;
-    const fireAlarm = () => {
+    const startAlert = () => {
       alarm.isAlerting = true;
       if (alarm.isRepeating) {
         this.arm(alarm);
@@ -91,6 +93,13 @@ export class FakeAlarmKit {
         this.onAlert();
       } else {
         this.stop(alarm.id);
+      }
+    };
+    const fireAlarm = () => {
+      if (this.alertDelayMs > 0) {
+        alarm.cancel = clock.startTimer(this.alertDelayMs, startAlert);
+      } else {
+        startAlert();
       }
     };
     alarm.cancel =

@@ -39,9 +39,11 @@ export class FakeIos implements FakeOs {
   }
 
   /** An app in the background cannot activate an audio session that does not mix. */
-  canStartAudio(): boolean {
+  canStartAudio(isAudioSessionActive: boolean): boolean {
+    const { process, settings } = this.host;
     return (
-      !this.host.settings.isInCall && Boolean(this.host.process?.isInForeground)
+      !settings.isInCall &&
+      (isAudioSessionActive || Boolean(process?.isInForeground))
     );
   }
 

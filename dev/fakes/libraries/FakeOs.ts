@@ -35,7 +35,7 @@ export interface FakeOs {
   /** Keyed by the names that JavaScript looks the modules up with. */
   createNativeModules(process: AppProcess): Record<string, object>;
   isProcessSuspended(): boolean;
-  canStartAudio(): boolean;
+  canStartAudio(isAudioSessionActive: boolean): boolean;
   isPlayerMuted(): boolean;
   getAudibleSounds(): AudibleSound[];
   getNotificationTitles(): string[];

@@ -42,6 +42,8 @@ export class FakeSound {
   createNativeModule() {
     let category = "Ambient";
     let mixesWithOthers = true;
+    // The audio session outlasts its last player until iOS suspends the app.
+    let playbackEndMs: number | null = null;
     const updatePlayer = (key: number, fields: Partial<Player>) =>
       Object.assign(this.players.get(key) ?? {}, fields);
     return {
@@ -83,7 +85,8 @@ export class FakeSound {
         this.focusRequestCount += Number(
           this.os.name === "android" && !mixesWithOthers,
         );
-        updatePlayer(key, { isPlaying: this.os.canStartAudio(), onCompletion });
+        const isPlaying = this.os.canStartAudio(playbackEndMs === Date.now());
+        updatePlayer(key, { isPlaying, onCompletion });
       },
       getCurrentTime: (
         key: number,
@@ -102,7 +105,12 @@ export class FakeSound {
         updatePlayer(key, { isLooping }),
       setNumberOfLoops: (key: number, loopCount: number) =>
         updatePlayer(key, { isLooping: loopCount < 0 }),
-      release: (key: number) => this.players.delete(key),
+      release: (key: number) => {
+        if (this.players.get(key)?.isPlaying) {
+          playbackEndMs = Date.now();
+        }
+        this.players.delete(key);
+      },
     };
   }
 

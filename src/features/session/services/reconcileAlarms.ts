@@ -7,7 +7,7 @@ import { limitsAtom } from "../../../atoms/subscription";
 import type { AppContext } from "../../../core/appContext";
 import type { Unsubscribe } from "../../../core/platform/dependencies";
 import { runReported } from "../../../core/runReported";
-import { DAY_MS } from "../../../core/time/durations";
+import { DAY_MS, SECOND_MS } from "../../../core/time/durations";
 import { formatTimeOfDay } from "../../../core/time/timeFormat";
 import { isSessionAudible } from "../../../models/session";
 import type { Occurrence } from "../../alarms/services/alarmOccurrences";
@@ -24,9 +24,17 @@ import {
   writeTestAlarmTime,
 } from "./engineStorage";
 import { getNextDeadline } from "./getNextDeadline";
-import { hasTakenOverRing, isPlayerRinging, syncRing } from "./ringer";
+import {
+  hasTakenOverRing,
+  isAlarmKitPreferred,
+  isPlayerRinging,
+  syncRing,
+} from "./ringer";
 import { cancelFollowUpTriggers, syncTriggers } from "./syncTriggers";
 import { runWithTimeout, withTimeout } from "./withTimeout";
+
+/** Lets an AlarmKit alarm start alerting before the app would cancel it as obsolete. */
+const ALERT_GRACE_PERIOD_MS = 5 * SECOND_MS;
 
 const mutexAtom = atom(() => new Mutex());
 const deadlineTimerAtom = atom<{ cancel: Unsubscribe } | null>(null);
@@ -77,10 +85,16 @@ async function reconcile(context: AppContext): Promise<void> {
   );
   publishEngineState(context, state);
   queueStatements(context, statements);
-  startDeadlineTimer(context, getNextDeadline(state, environment));
+  const prefersAlert = isAlarmKitPreferred(context, environment.schedulerKind);
+  const gracePeriodMs = prefersAlert ? ALERT_GRACE_PERIOD_MS : 0;
+  startDeadlineTimer(
+    context,
+    getNextDeadline(state, environment) + gracePeriodMs,
+  );
 
   await syncRing(context, state.session);
-  if (!isSessionAudible(state.session) || hasTakenOverRing(context)) {
+  const isTriggerReplaced = hasTakenOverRing(context) && !prefersAlert;
+  if (!isSessionAudible(state.session) || isTriggerReplaced) {
     await dismissTriggers(context, deliveredIds);
   }
   await notifyMissed(context, missedOccurrences);

@@ -6,6 +6,7 @@ import type {
   Playback,
   Unsubscribe,
 } from "../../../core/platform/dependencies";
+import type { SchedulerKind } from "../../../core/platform/triggerScheduler";
 import { SECOND_MS } from "../../../core/time/durations";
 import { type AlarmSession, isSessionAudible } from "../../../models/session";
 import type { RingActivity } from "./getDueSessionEvent";
@@ -40,6 +41,14 @@ export function hasTakenOverRing(context: AppContext): boolean {
     isPlayerRinging(context) ||
     Boolean(context.store.get(ringAtom)?.hasFallback)
   );
+}
+
+/** AlarmKit rings at the alarm volume, and the player at the media volume, which may be low. */
+export function isAlarmKitPreferred(
+  { device }: AppContext,
+  schedulerKind: SchedulerKind,
+): boolean {
+  return schedulerKind === "alarmKit" && !device.isInForeground();
 }
 
 export function hasUserTouchedRing({ store }: AppContext): boolean {
@@ -133,7 +142,16 @@ async function startSound(
   session: AlarmSession,
   ring: Ring,
 ): Promise<void> {
-  const { audioPlayer, crashReporter, device } = context;
+  const { audioPlayer, crashReporter, device, triggerScheduler } = context;
+  if (isAlarmKitPreferred(context, await triggerScheduler.getKind())) {
+    const alertIds = await runWithTimeout(context, "list alerts", () =>
+      triggerScheduler.getDeliveredTriggerIds(),
+    );
+    if (!alertIds?.length) {
+      ring.hasFallback = await showRingNotification(context, session, true);
+    }
+    return;
+  }
   const startFallback = async (error: unknown) => {
     crashReporter.reportError(error, "play ring");
     ring.playback?.stop();
