@@ -125,3 +125,18 @@ test("a skip on AlarmKit replaces its weekday with timestamps for the next 4 wee
     ...listTimes(4, 7 * DAY_MS, FIRST_OCCURRENCE_MS + 7 * DAY_MS),
   ]);
 });
+
+test.each([
+  ["daily", EVERY_DAY, { hour: 7, minute: 0, weekdays: [0, 2, 3, 4, 5, 6] }],
+  ["one-time", [], FIRST_OCCURRENCE_MS + DAY_MS],
+])(
+  "a %s alarm on AlarmKit leaves out its last ring after the clock moves back",
+  (_name, weekdays, expectedTiming) => {
+    const triggers = planTriggers("alarmKit", [
+      { weekdays, lastFiredAt: "2027-01-11T07:00:00.000Z" },
+    ]);
+
+    expect(listOccurrenceTimings(triggers)[0]).toEqual(expectedTiming);
+    expect(listOccurrenceTimings(triggers)).not.toContain(FIRST_OCCURRENCE_MS);
+  },
+);

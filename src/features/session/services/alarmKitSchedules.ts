@@ -17,7 +17,7 @@ import {
 } from "./plannedTrigger";
 import { MAX_DEFERRAL_MS } from "./ringSchedule";
 
-/** For how many weeks timestamps stand in for a weekday with a skipped occurrence. */
+/** For how many weeks timestamps stand in for a weekday with an excluded occurrence. */
 const ALARM_KIT_SKIP_WEEK_COUNT = 4;
 
 /** Returns one wall-clock schedule per enabled alarm, which never runs out. */
@@ -71,21 +71,55 @@ export function convertToWallClock(
 
 function planAlarmKitSchedule(
   alarm: Alarm,
-  { nowMs, getUtcOffsetMinutes }: EngineEnvironment,
+  environment: EngineEnvironment,
 ): PlannedTrigger[] {
-  if (alarm.skippedOccurrenceAt === null) {
+  const excludedWeekdays = listExcludedWeekdays(alarm, environment);
+  if (excludedWeekdays.length === 0) {
     return [planWallClock(alarm, alarm.weekdays)];
   }
+  if (alarm.weekdays.length === 0) {
+    return planTimestamps(alarm, 1, environment);
+  }
   // A wall-clock schedule cannot leave out one date, so it leaves out the weekday.
-  const skippedWeekday = getLocalWeekday(alarm.skippedOccurrenceAt);
-  const otherWeekdays = alarm.weekdays.filter((day) => day !== skippedWeekday);
-  const triggers =
-    otherWeekdays.length > 0 ? [planWallClock(alarm, otherWeekdays)] : [];
+  const isExcluded = (weekday: number) => excludedWeekdays.includes(weekday);
+  const otherWeekdays = alarm.weekdays.filter((day) => !isExcluded(day));
+  return [
+    ...(otherWeekdays.length > 0 ? [planWallClock(alarm, otherWeekdays)] : []),
+    ...alarm.weekdays
+      .filter(isExcluded)
+      .flatMap((weekday) =>
+        planTimestamps(
+          { ...alarm, weekdays: [weekday] },
+          ALARM_KIT_SKIP_WEEK_COUNT,
+          environment,
+        ),
+      ),
+  ];
+}
 
-  const weeklyAlarm = { ...alarm, weekdays: [skippedWeekday] };
+/** The skipped occurrence's, and the last fired one's if the clock moved back over it. */
+function listExcludedWeekdays(
+  { skippedOccurrenceAt, lastFiredAt }: Alarm,
+  { nowMs, getUtcOffsetMinutes }: EngineEnvironment,
+): number[] {
+  const dateTimes = skippedOccurrenceAt === null ? [] : [skippedOccurrenceAt];
+  if (lastFiredAt !== null && Date.parse(lastFiredAt) > nowMs) {
+    dateTimes.push(
+      toLocalDateTime(Date.parse(lastFiredAt), getUtcOffsetMinutes),
+    );
+  }
+  return dateTimes.map(getLocalWeekday);
+}
+
+function planTimestamps(
+  alarm: Alarm,
+  count: number,
+  { nowMs, getUtcOffsetMinutes }: EngineEnvironment,
+): PlannedTrigger[] {
+  const triggers: PlannedTrigger[] = [];
   let instantMs = nowMs;
-  for (let week = 0; week < ALARM_KIT_SKIP_WEEK_COUNT; week += 1) {
-    instantMs = getNextRingTime(weeklyAlarm, instantMs, getUtcOffsetMinutes);
+  while (triggers.length < count) {
+    instantMs = getNextRingTime(alarm, instantMs, getUtcOffsetMinutes);
     triggers.push(planOccurrence({ alarm, instantMs }));
   }
   return triggers;
