@@ -1,6 +1,7 @@
 import type { AppContext } from "../../../core/appContext";
 import { runReported } from "../../../core/runReported";
 import { SECOND_MS } from "../../../core/time/durations";
+import { rejectAfterTimeout } from "../../../core/time/rejectAfterTimeout";
 
 export const ENGINE_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -12,12 +13,7 @@ export function withTimeout<Result>(
   { clock }: AppContext,
   task: Promise<Result>,
 ): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const cancelTimeout = clock.startTimer(ENGINE_TIMEOUT_MS, () =>
-      reject(new Error(`The task did not settle in ${ENGINE_TIMEOUT_MS} ms`)),
-    );
-    task.finally(cancelTimeout).then(resolve, reject);
-  });
+  return rejectAfterTimeout(clock, task, ENGINE_TIMEOUT_MS);
 }
 
 /** Like runReported, and a timeout is one more failure. */

@@ -2,9 +2,13 @@ import { toastAtom } from "../../../atoms/toast";
 import type { AppContext } from "../../../core/appContext";
 import type { StoreEntitlement } from "../../../core/platform/billing";
 import { MINUTE_MS } from "../../../core/time/durations";
+import {
+  rejectAfterTimeout,
+  TimeoutError,
+} from "../../../core/time/rejectAfterTimeout";
 import { reconcileAlarms } from "../../session/services/reconcileAlarms";
 import { cacheEntitlement } from "./entitlement";
-import { StoreTimeoutError, waitForStore } from "./storeRequest";
+import { waitForStore } from "./storeRequest";
 
 // No action rejects: each shows its outcome in a toast. A store response that
 // arrives after the timeout is still applied.
@@ -32,11 +36,12 @@ export async function buyPlan(
       await applyEntitlement(context, entitlement);
     }
   });
-  await waitForStore(context, purchase, PURCHASE_TIMEOUT_MS).catch((error) =>
-    showOutcome(
-      context,
-      error instanceof StoreTimeoutError ? "purchasePending" : "purchaseFailed",
-    ),
+  await rejectAfterTimeout(context.clock, purchase, PURCHASE_TIMEOUT_MS).catch(
+    (error) =>
+      showOutcome(
+        context,
+        error instanceof TimeoutError ? "purchasePending" : "purchaseFailed",
+      ),
   );
 }
 
