@@ -1,6 +1,7 @@
+import { normalizeTypography } from "./normalizeTypography";
 import { removeAccents } from "./removeAccents";
 
-/** Makes a search ignore case, accents and the kind of apostrophe. */
+/** Makes a search ignore case, accents and typography. */
 export function normalizeSearchText(text: string): string {
-  return removeAccents(text.trim().toLowerCase()).replaceAll("’", "'");
+  return removeAccents(normalizeTypography(text).toLowerCase());
 }

@@ -13,7 +13,7 @@ export function createItemSearch(items: LearnedItem[]) {
       return items;
     }
     searchTexts ??= items.map(({ term, meaning }) =>
-      normalizeSearchText(`${term}\n${meaning}`),
+      [term, meaning].map(normalizeSearchText).join("\n"),
     );
     return items.filter((_, index) =>
       searchTexts?.[index]?.includes(normalizedQuery),

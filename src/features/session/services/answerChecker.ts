@@ -1,3 +1,4 @@
+import { normalizeTypography } from "../../../core/i18n/normalizeTypography";
 import { removeAccents } from "../../../core/i18n/removeAccents";
 import type { Difficulty, Question } from "../../../models/lesson";
 
@@ -9,9 +10,6 @@ interface AnswerOptions {
 
 /** Languages in which I pairs with ı and İ with i. */
 const DOTTED_I_LANGUAGE = /^(tr|az)(-|$)/i;
-
-const FULL_WIDTH_ASCII = /[\uff01-\uff5e]/g;
-const FULL_WIDTH_OFFSET = 0xfee0;
 
 /** response is the token list for an order question. */
 export function isAnswerCorrect(
@@ -43,17 +41,7 @@ function normalizeAnswer(
   text: string,
   { difficulty, language }: AnswerOptions,
 ): string {
-  const plainText = text
-    .normalize("NFC")
-    .replace(FULL_WIDTH_ASCII, (character) =>
-      String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),
-    )
-    .replace(/[‘’‚ʼ]/g, "'")
-    .replace(/[“”„«»]/g, '"')
-    .replaceAll("…", "...")
-    .replace(/\s+/g, " ")
-    .trim();
-  const lowerCaseText = toLowerCaseIn(language, plainText);
+  const lowerCaseText = toLowerCaseIn(language, normalizeTypography(text));
   return difficulty === "hard" ? lowerCaseText : removeAccents(lowerCaseText);
 }
 
