@@ -2,17 +2,18 @@ import { tzOffset } from "@date-fns/tz";
 
 import type { Clock, Unsubscribe } from "../../src/core/platform/dependencies";
 
-interface Timer {
-  dueMs: number;
+interface Entry {
+  getDueMs: () => number;
   callback: () => unknown;
 }
 
-/** A clock that moves only when it is told to. */
+/** A wall clock, an uptime and a time zone. Time passes only when the caller advances it. */
 export class FakeClock implements Clock {
-  private readonly timers = new Set<Timer>();
+  private uptimeMs = 0;
+  private readonly entries = new Set<Entry>();
 
   constructor(
-    private nowMs: number,
+    public nowMs: number,
     public timeZone: string,
   ) {}
 
@@ -23,33 +24,51 @@ export class FakeClock implements Clock {
   getUtcOffsetMinutes = (instantMs: number): number =>
     tzOffset(this.timeZone, new Date(instantMs));
 
-  startTimer(delayMs: number, callback: () => unknown): Unsubscribe {
-    const timer = { dueMs: this.nowMs + delayMs, callback };
-    this.timers.add(timer);
-    return () => this.timers.delete(timer);
+  /** getDueMs is evaluated on every step, so an entry can follow the zone. */
+  schedule(getDueMs: () => number, callback: () => unknown): Unsubscribe {
+    const entry = { getDueMs, callback };
+    this.entries.add(entry);
+    return () => this.entries.delete(entry);
+  }
+
+  /** Measures uptime, so setting nowMs does not affect it. */
+  startTimer(
+    delayMs: number,
+    callback: () => unknown,
+    isPaused = () => false,
+  ): Unsubscribe {
+    const dueUptimeMs = this.uptimeMs + delayMs;
+    return this.schedule(
+      () => (isPaused() ? Infinity : this.nowMs + dueUptimeMs - this.uptimeMs),
+      callback,
+    );
   }
 
   advanceBy(durationMs: number): Promise<void> {
     return this.advanceTo(this.nowMs + durationMs);
   }
 
-  /** Runs and awaits every timer on the way, each at its own time. */
+  /** Runs and awaits every callback that is due by targetMs, each at its own time. */
   async advanceTo(targetMs: number): Promise<void> {
-    for (
-      let timer = this.findFirstTimer(targetMs);
-      timer !== undefined;
-      timer = this.findFirstTimer(targetMs)
-    ) {
-      this.timers.delete(timer);
-      this.nowMs = Math.max(this.nowMs, timer.dueMs);
-      await timer.callback();
+    let entry = this.advanceToNextEntry(targetMs);
+    while (entry !== undefined) {
+      await entry.callback();
+      entry = this.advanceToNextEntry(targetMs);
     }
-    this.nowMs = Math.max(this.nowMs, targetMs);
   }
 
-  private findFirstTimer(targetMs: number): Timer | undefined {
-    return [...this.timers]
+  /** Removes and returns the first entry that is due by targetMs, or else advances to targetMs. */
+  protected advanceToNextEntry(targetMs: number): Entry | undefined {
+    const [next] = [...this.entries]
+      .map((entry) => ({ entry, dueMs: entry.getDueMs() }))
       .filter(({ dueMs }) => dueMs <= targetMs)
-      .sort((first, second) => first.dueMs - second.dueMs)[0];
+      .sort((first, second) => first.dueMs - second.dueMs);
+    const elapsedMs = Math.max((next?.dueMs ?? targetMs) - this.nowMs, 0);
+    this.nowMs += elapsedMs;
+    this.uptimeMs += elapsedMs;
+    if (next) {
+      this.entries.delete(next.entry);
+    }
+    return next?.entry;
   }
 }

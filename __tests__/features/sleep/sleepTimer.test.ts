@@ -81,9 +81,7 @@ describe("a fixed timer", () => {
     await playSleepSound(phone, "rain");
     await advanceTo(phone, "2027-01-11T06:15:05Z");
 
-    jest
-      .spyOn(phone.clock, "getNowMs")
-      .mockReturnValue(Date.parse("2027-01-11T06:15:02Z"));
+    phone.clock.nowMs = Date.parse("2027-01-11T06:15:02Z");
     await phone.device.emit("systemChanged");
 
     expect(getVolume(phone)).toBeCloseTo(SLEEP_VOLUME / 2);
