@@ -62,6 +62,6 @@ test("a swiped alarm comes back when the deletion fails", async ({ page }) => {
 
   await swipeLeft(page.getByText("Work · Once"));
 
-  await expect(page.getByText(/couldn't be saved/)).toBeVisible();
+  await expect(page.getByText(/couldn’t be saved/)).toBeVisible();
   await expect(page.getByText("Work · Once")).toBeInViewport({ ratio: 1 });
 });

@@ -80,6 +80,19 @@ defineScene(
 );
 
 defineScene(
+  "alarms-lapsed",
+  { user: { isPro: true, alarms: ALARMS } },
+  async (page, capture) => {
+    await page.evaluate(async () => {
+      await window.phone.leaveApp();
+      window.phone.billing.lapse();
+      await window.phone.openApp();
+    });
+    await capture("list");
+  },
+);
+
+defineScene(
   "alarms-limit",
   {
     user: {
@@ -125,7 +138,7 @@ defineScene(
 );
 
 const STRESS_SCENES = [
-  { name: "alarms-french", locale: "fr-FR", skip: "Sauter la prochaine" },
+  { name: "alarms-french", locale: "fr-FR", skip: "Ignorer la prochaine" },
   { name: "alarms-large-text", fontScale: 2, skip: "Skip next" },
 ];
 

@@ -68,7 +68,7 @@ defineScene(
   { user: USER, locale: "fr-FR" },
   async (page, capture) => {
     await openSleepTab(page);
-    await selectTimer(page, /Jusqu'au réveil/);
+    await selectTimer(page, /Jusqu’à l’alarme/);
     await capture("until-alarm");
   },
 );

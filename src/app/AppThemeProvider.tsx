@@ -1,7 +1,8 @@
 import { useAtomValue } from "jotai";
-import type { ComponentProps, ReactNode } from "react";
+import { type ComponentProps, type ReactNode, useMemo } from "react";
 import { StatusBar, useColorScheme } from "react-native";
-import { PaperProvider } from "react-native-paper";
+import { PaperProvider, ThemeProvider } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { userSettingsAtom } from "../atoms/settings";
 import { AppIcon, type IconName } from "../components/AppIcon";
@@ -21,14 +22,20 @@ export function AppThemeProvider({ children }: AppThemeProviderProps) {
   const systemScheme = useColorScheme();
   const { theme } = useAtomValue(userSettingsAtom);
   const isDark = (theme === "system" ? systemScheme : theme) === "dark";
+  const isMotionReduced = useReducedMotion();
+  const paperTheme = useMemo(
+    () => ({
+      ...(isDark ? DARK_THEME : LIGHT_THEME),
+      animation: { scale: isMotionReduced ? 0 : 1 },
+    }),
+    [isDark, isMotionReduced],
+  );
 
   return (
-    <PaperProvider
-      theme={isDark ? DARK_THEME : LIGHT_THEME}
-      settings={PAPER_SETTINGS}
-    >
+    <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
       <StatusBar barStyle={isDark ? "light-content" : "dark-content"} />
-      {children}
+      {/* PaperProvider resets animation.scale to 1 in any theme that it is given. */}
+      <ThemeProvider theme={paperTheme}>{children}</ThemeProvider>
     </PaperProvider>
   );
 }

@@ -1,12 +1,11 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { atom, useAtomValue } from "jotai";
-import { StyleSheet, View } from "react-native";
+import { StatusBar, StyleSheet, View } from "react-native";
 
 import { alarmListAtom, sessionAtom, storageStatusAtom } from "../atoms/alarms";
 import { userSettingsAtom } from "../atoms/settings";
 import { userTopicsAtom } from "../atoms/topics";
 import { ErrorBoundary } from "../components/ErrorBoundary";
-import { ToastHost } from "../components/ToastHost";
+import { SheetProvider } from "../components/SheetProvider";
 import { useAppContext } from "../core/appContext";
 import { OnboardingScreen } from "../features/onboarding/screens/OnboardingScreen";
 import { SessionScreen } from "../features/session/screens/SessionScreen";
@@ -37,7 +36,11 @@ export function CurrentFlow() {
   const flow = useAtomValue(flowAtom);
 
   if (flow === "loading") {
-    return <View style={styles.splash} />;
+    return (
+      <View style={styles.splash}>
+        <StatusBar barStyle="light-content" />
+      </View>
+    );
   }
   if (flow === "failed") {
     return (
@@ -60,11 +63,11 @@ export function CurrentFlow() {
       {flow === "session" ? (
         <SessionScreen />
       ) : (
-        <BottomSheetModalProvider>
+        <SheetProvider>
           {flow === "onboarding" ? <OnboardingScreen /> : <MainNavigator />}
-          <ToastHost />
+
           <PaywallModal />
-        </BottomSheetModalProvider>
+        </SheetProvider>
       )}
     </ErrorBoundary>
   );

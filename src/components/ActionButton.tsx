@@ -75,7 +75,11 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.full,
   },
-  filled: { minHeight: SIZE.button, paddingHorizontal: SPACE.xl },
+  filled: {
+    minWidth: 2 * SIZE.button,
+    minHeight: SIZE.button,
+    paddingHorizontal: SPACE.xl,
+  },
   large: { minHeight: SIZE.largeButton, paddingHorizontal: SPACE.xl },
   text: { minHeight: SIZE.touchTarget, paddingHorizontal: SPACE.md },
   label: { flexShrink: 1, textAlign: "center" },

@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
-import Modal from "react-native-modal";
+import { StyleSheet } from "react-native";
 
 import { SPACE } from "../theme/tokens";
 import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
-import { SurfaceCard } from "./SurfaceCard";
+import { DialogModal } from "./DialogModal";
 
 interface ConfirmDialogProps {
   title: string;
@@ -28,42 +27,24 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   return (
-    <Modal
-      isVisible
-      animationIn="fadeIn"
-      useNativeDriver
-      onBackButtonPress={onCancel}
-      onBackdropPress={onCancel}
-    >
-      <SurfaceCard role="alertdialog" style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="titleLarge">
-            {title}
-          </AppText>
-          <AppText tone="onSurfaceVariant" style={styles.message}>
-            {message}
-          </AppText>
-          <ActionButton
-            label={confirmLabel}
-            onPress={onConfirm}
-            style={cancelLabel === null && styles.singleButton}
-          />
-          {cancelLabel !== null && (
-            <ActionButton
-              kind="text"
-              label={cancelLabel ?? t("common.cancel")}
-              onPress={onCancel}
-            />
-          )}
-        </ScrollView>
-      </SurfaceCard>
-    </Modal>
+    <DialogModal title={title} onClose={onCancel}>
+      <AppText tone="onSurfaceVariant" style={styles.message}>
+        {message}
+      </AppText>
+      <ActionButton label={confirmLabel} onPress={onConfirm} />
+      {cancelLabel !== null && (
+        <ActionButton
+          kind="text"
+          label={cancelLabel ?? t("common.cancel")}
+          onPress={onCancel}
+          style={styles.cancel}
+        />
+      )}
+    </DialogModal>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { flexShrink: 1 },
-  content: { gap: SPACE.sm, padding: SPACE.xl, paddingBottom: SPACE.md },
-  message: { marginBottom: SPACE.md },
-  singleButton: { marginBottom: SPACE.md },
+  message: { marginBottom: SPACE.sm },
+  cancel: { marginTop: -SPACE.xs, marginBottom: -SPACE.md },
 });

@@ -27,6 +27,8 @@ export function SearchField({
       aria-label={label}
       searchAccessibilityLabel={label}
       clearAccessibilityLabel={clearLabel}
+      // Removes the clear button, which a screen reader reaches even while it is invisible.
+      right={query === "" ? () => null : undefined}
       placeholderTextColor={colors.onSurfaceVariant}
       autoCapitalize="none"
       autoCorrect={false}

@@ -4,15 +4,18 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
+import { useSetAtom } from "jotai";
 import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StatusBar, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { RADIUS, SPACE } from "../theme/tokens";
+import { openSheetCountAtom } from "../atoms/sheet";
+import { BACKDROP_OPACITY, RADIUS, SPACE } from "../theme/tokens";
 import { AppText } from "./AppText";
 import { IconAction } from "./IconAction";
+import { useAnnouncement } from "./useAnnouncement";
 import { useBackButton } from "./useBackButton";
 
 interface SheetProps {
@@ -26,10 +29,16 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const setOpenSheetCount = useSetAtom(openSheetCountAtom);
   const sheetRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => sheetRef.current?.present(), []);
+  useEffect(() => {
+    setOpenSheetCount((count) => count + 1);
+    return () => setOpenSheetCount((count) => count - 1);
+  }, [setOpenSheetCount]);
   useBackButton(onClose);
+  useAnnouncement(title);
 
   return (
     <BottomSheetModal
@@ -45,9 +54,10 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       handleIndicatorStyle={{ backgroundColor: colors.outline }}
       onDismiss={onClose}
     >
+      <StatusBar barStyle="light-content" />
       <BottomSheetScrollView>
         <View
-          aria-modal
+          onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
         >
           <View style={styles.header}>
@@ -74,7 +84,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
       accessible={false}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0.6}
+      opacity={BACKDROP_OPACITY}
     />
   );
 }

@@ -3,14 +3,13 @@ import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 
 import { toastAtom } from "../atoms/toast";
-import { SPACE } from "../theme/tokens";
+import { DISPLAY_FONT_SCALE_LIMIT, SPACE } from "../theme/tokens";
+import { useAnnouncement } from "./useAnnouncement";
 
-/** Clears the tab bar and a screen's primary button. */
-const BOTTOM_OFFSET = 80;
-
-/** Shows toastAtom. A native modal covers the root's host, so it mounts its own. */
+/** Shows toastAtom in the layout flow of its parent. */
 export function ToastHost() {
   const [toast, setToast] = useAtom(toastAtom);
+  useAnnouncement(toast?.text ?? null);
   if (toast === null) {
     return null;
   }
@@ -18,7 +17,14 @@ export function ToastHost() {
     <Snackbar
       key={toast.text}
       visible
-      action={toast.action}
+      // TalkBack would repeat the announcement.
+      accessibilityLiveRegion="none"
+      action={
+        toast.action && {
+          ...toast.action,
+          maxFontSizeMultiplier: DISPLAY_FONT_SCALE_LIMIT,
+        }
+      }
       onDismiss={() =>
         setToast((current) => (current === toast ? null : current))
       }
@@ -31,6 +37,10 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  snackbar: { marginHorizontal: SPACE.lg, borderRadius: SPACE.lg },
-  wrapper: { bottom: BOTTOM_OFFSET },
+  snackbar: {
+    marginHorizontal: SPACE.lg,
+    marginTop: 0,
+    borderRadius: SPACE.lg,
+  },
+  wrapper: { position: "relative", paddingBottom: 0 },
 });

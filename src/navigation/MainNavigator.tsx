@@ -9,6 +9,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useAtom } from "jotai";
 import { useEffect } from "react";
 import { useTheme } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { type LandingScreen, landingScreenAtom } from "../atoms/navigation";
 import { AlarmDiagnosticsScreen } from "../features/alarms/screens/AlarmDiagnosticsScreen";
@@ -22,6 +23,7 @@ import { SettingsHubScreen } from "../features/settings/screens/SettingsHubScree
 import { SleepScreen } from "../features/sleep/screens/SleepScreen";
 import { TopicsScreen } from "../features/topics/screens/TopicsScreen";
 import { MainTabBar } from "./MainTabBar";
+import { useToastDismissal } from "./useToastDismissal";
 
 const MainTabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
@@ -35,19 +37,27 @@ const MainTabs = createBottomTabNavigator({
 });
 
 const MainStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
   screens: {
     Tabs: MainTabs,
-    AlarmEditor: {
-      screen: AlarmEditorScreen,
-      options: { animation: "slide_from_bottom" },
-    },
+    AlarmEditor: AlarmEditorScreen,
     AlarmDiagnostics: AlarmDiagnosticsScreen,
     Topics: TopicsScreen,
     LearnedItems: LearnedItemsScreen,
     About: AboutAppScreen,
     Licences: LicenceListScreen,
   },
+}).with(function MainStackNavigator({ Navigator }) {
+  const isMotionReduced = useReducedMotion();
+  const getAnimation = (routeName: string) =>
+    routeName === "AlarmEditor" ? "slide_from_bottom" : "default";
+  return (
+    <Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        animation: isMotionReduced ? "none" : getAnimation(route.name),
+      })}
+    />
+  );
 });
 
 // Types useNavigation() in the features, which do not import this module.
@@ -75,12 +85,17 @@ export function MainNavigator() {
   const [landingScreen, setLandingScreen] = useAtom(landingScreenAtom);
   // initialState is read once, and the request must not apply to a later mount.
   useEffect(() => setLandingScreen("alarms"), [setLandingScreen]);
+  const toastDismissalProps = useToastDismissal();
   const theme = {
     ...DefaultTheme,
     dark,
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
   return (
-    <Navigation initialState={INITIAL_STATES[landingScreen]} theme={theme} />
+    <Navigation
+      initialState={INITIAL_STATES[landingScreen]}
+      theme={theme}
+      {...toastDismissalProps}
+    />
   );
 }

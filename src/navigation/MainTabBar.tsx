@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { BottomNavigation, useTheme } from "react-native-paper";
 
 import { AppIcon } from "../components/AppIcon";
@@ -30,6 +31,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
       navigationState={{ index: state.index, routes }}
       safeAreaInsets={insets}
       activeColor={colors.onSurface}
+      style={[styles.bar, { borderTopColor: colors.outlineVariant }]}
       renderIcon={({ route, color }) => (
         <AppIcon name={route.icon} color={color} />
       )}
@@ -37,3 +39,8 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Separates the bar from the cards of the same colour that scroll under it.
+  bar: { borderTopWidth: StyleSheet.hairlineWidth },
+});

@@ -24,6 +24,10 @@ export const FONT = {
 export const DISPLAY_FONT_SCALE_LIMIT = 1.3;
 
 export const PRESSED_OPACITY = 0.7;
+export const BACKDROP_OPACITY = 0.6;
 
 /** Below this window height, large text takes a smaller size. */
 export const COMPACT_WINDOW_HEIGHT = 700;
+
+/** Below this window width, seven touch targets do not fit in a row. */
+export const NARROW_WINDOW_WIDTH = 360;

@@ -90,7 +90,7 @@ describe("saving", () => {
 
     await pressButton("Save");
 
-    expect(await screen.findByText(/couldn't be saved/)).toBeOnTheScreen();
+    expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
     expect(screen.getByText("Gym")).toBeOnTheScreen();
   });
 
@@ -198,7 +198,7 @@ describe("the sound preview", () => {
 
     await selectOption("Marimba");
 
-    expect(await screen.findByText(/couldn't be played/)).toBeOnTheScreen();
+    expect(await screen.findByText(/couldn’t be played/)).toBeOnTheScreen();
   });
 });
 

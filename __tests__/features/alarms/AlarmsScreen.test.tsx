@@ -1,8 +1,10 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { MINUTE_MS } from "../../../src/core/time/durations";
 import { EVERY_DAY } from "../../support/builders";
 import { advanceTo } from "../../support/phone";
+import { openTab } from "../../support/renderApp";
 import {
   getAlarms,
   MAX_ALARMS,
@@ -133,7 +135,7 @@ describe("the rows", () => {
 
     await userEvent.press(screen.getByRole("switch"));
 
-    expect(await screen.findByText(/couldn't be saved/)).toBeOnTheScreen();
+    expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
     expect(screen.getByRole("switch")).toBeChecked();
   });
 
@@ -188,7 +190,7 @@ describe("Skip next", () => {
     await renderAlarms({ alarms: [{ weekdays: WORKDAYS }] });
     await pressButton("Skip next");
 
-    await pressButton("Don't skip");
+    await pressButton("Don’t skip");
 
     expect(await screen.findByText("in 1 h")).toBeOnTheScreen();
     expect(screen.queryByText(/^Skips/)).toBeNull();
@@ -221,5 +223,66 @@ describe("Skip next", () => {
 
     await screen.findByText("Delete alarm");
     expect(screen.queryByText("Skip next")).toBeNull();
+  });
+});
+
+describe("the toast", () => {
+  test("is announced once to a screen reader", async () => {
+    await renderAlarms({ alarms: [{ enabled: false }] });
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+    announce.mockClear();
+
+    await userEvent.press(screen.getByRole("switch"));
+
+    await screen.findByText("Rings in 1 h");
+    expect(announce.mock.calls).toEqual([["Rings in 1 h"]]);
+  });
+
+  test("is dismissed when another tab opens", async () => {
+    await renderAlarms({ alarms: [{ weekdays: EVERY_DAY }] });
+    await pressButton("Skip next");
+    await screen.findByText("Undo");
+
+    await openTab("Settings");
+
+    expect(screen.queryByText("Undo")).toBeNull();
+  });
+});
+
+test("an open sheet hides the list from screen readers", async () => {
+  await renderAlarms({ alarms: [{}] });
+
+  await pressButton(/^Options for/);
+
+  expect(screen.queryByRole("switch")).toBeNull();
+});
+
+describe("the lapse notice", () => {
+  async function renderLapsedUser() {
+    const phone = await renderAlarms({
+      isPro: true,
+      alarms: [{ enabled: false }],
+    });
+    await act(async () => {
+      await phone.leaveApp();
+      phone.billing.lapse();
+      await phone.openApp();
+    });
+    return phone;
+  }
+
+  test("warns that alarms ring once", async () => {
+    await renderLapsedUser();
+
+    expect(await screen.findByText(/now rings once/)).toBeOnTheScreen();
+  });
+
+  test("disappears after a week", async () => {
+    const phone = await renderLapsedUser();
+    await screen.findByText(/now rings once/);
+
+    await act(() => advanceTo(phone, "2027-01-18T07:00Z"));
+
+    expect(screen.queryByText(/now rings once/)).toBeNull();
   });
 });

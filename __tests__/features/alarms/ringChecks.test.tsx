@@ -15,7 +15,7 @@ async function renderWithCheck(id, status) {
 describe("the banner on Alarms", () => {
   test.each([
     ["notifications", "Notifications are off for Wakelore."],
-    ["exactAlarms", "Wakelore isn't allowed to set alarms."],
+    ["exactAlarms", "Wakelore isn’t allowed to set alarms."],
     ["alarmVolume", "The alarm volume is at its minimum."],
     ["doNotDisturb", "Do Not Disturb is blocking alarms."],
   ])("explains a blocked %s check and opens its page", async (id, message) => {
@@ -33,7 +33,7 @@ describe("the banner on Alarms", () => {
 
     await renderApp(phone);
 
-    expect(screen.getByText("Your alarms can't ring")).toBeOnTheScreen();
+    expect(screen.getByText("Your alarms can’t ring")).toBeOnTheScreen();
   });
 
   test("disappears on returning with the problem fixed", async () => {
@@ -41,7 +41,7 @@ describe("the banner on Alarms", () => {
 
     await setRingCheck(phone, { id: "notifications", status: "ok" });
 
-    expect(screen.queryByText("Your alarms can't ring")).toBeNull();
+    expect(screen.queryByText("Your alarms can’t ring")).toBeNull();
   });
 
   test("opens no page when the OS's prompt grants the permission", async () => {
@@ -50,7 +50,7 @@ describe("the banner on Alarms", () => {
 
     await pressButton("Open settings");
 
-    expect(screen.queryByText("Your alarms can't ring")).toBeNull();
+    expect(screen.queryByText("Your alarms can’t ring")).toBeNull();
     expect(phone.permissions.openedSettings).toEqual([]);
   });
 
@@ -61,7 +61,7 @@ describe("the banner on Alarms", () => {
 
     await pressButton("Open settings");
 
-    expect(await screen.findByText(/couldn't be opened/)).toBeOnTheScreen();
+    expect(await screen.findByText(/couldn’t be opened/)).toBeOnTheScreen();
   });
 });
 

@@ -152,7 +152,7 @@ it("stays on the last step and says so if the topic cannot be saved", async () =
 
   await completeSteps();
 
-  expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
+  expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Continue" })).toBeEnabled();
 });
 

@@ -59,7 +59,7 @@ describe("the pickers", () => {
     await pressControl("Theme");
     await pressControl("Dark", "radio");
 
-    expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
+    expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
     expect(
       screen.getByRole("button", { name: "Same as phone" }),
     ).toBeOnTheScreen();
@@ -115,7 +115,7 @@ describe("the subscription", () => {
 
     await advanceClock(phone, STORE_TIMEOUT_MS);
 
-    expect(screen.getByText(/Couldn't reach the store/)).toBeOnTheScreen();
+    expect(screen.getByText(/Couldn’t reach the store/)).toBeOnTheScreen();
   });
 
   it("opens the store's management page", async () => {
@@ -132,7 +132,7 @@ describe("the subscription", () => {
 
     await pressControl("Manage subscription");
 
-    expect(screen.getByText(/Couldn't reach the store/)).toBeOnTheScreen();
+    expect(screen.getByText(/Couldn’t reach the store/)).toBeOnTheScreen();
   });
 });
 

@@ -114,7 +114,7 @@ it("downloads with Retry after a failure", async () => {
   const { phone } = await openSleepTab();
   phone.isOnline = false;
   await press("radio", /^Forest/);
-  await screen.findByText("Forest wasn't downloaded. No connection.");
+  await screen.findByText("Forest wasn’t downloaded. No connection.");
   phone.isOnline = true;
 
   await press("button", "Retry");

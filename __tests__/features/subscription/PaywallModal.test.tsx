@@ -99,7 +99,7 @@ it("shows a toast after a failed purchase", async () => {
 
   await pressControl("Subscribe");
 
-  expect(await findToast(/didn't go through/)).not.toHaveLength(0);
+  expect(await findToast(/didn’t go through/)).not.toHaveLength(0);
   expect(onUnlocked).not.toHaveBeenCalled();
 });
 
@@ -133,7 +133,7 @@ it("shows the store as unavailable when the prices time out", async () => {
 
   await advanceClock(phone, STORE_TIMEOUT_MS);
 
-  expect(screen.getByText("The store isn't available")).toBeOnTheScreen();
+  expect(screen.getByText("The store isn’t available")).toBeOnTheScreen();
 });
 
 it("blocks a second purchase while one is pending", async () => {
@@ -152,7 +152,7 @@ it("enables Subscribe again when a purchase times out", async () => {
 
   await advanceClock(phone, PURCHASE_TIMEOUT_MS);
 
-  expect(await findToast(/hasn't confirmed yet/)).not.toHaveLength(0);
+  expect(await findToast(/hasn’t confirmed yet/)).not.toHaveLength(0);
   expect(screen.getByRole("button", { name: "Subscribe" })).toBeEnabled();
 });
 

@@ -88,7 +88,7 @@ describe("with Pro", () => {
     const { server } = await openTopics({ isPro: true });
     server.setFault({ type: "status", status: 500 });
     await pressControl(/French/, "checkbox");
-    await screen.findByText("Couldn't reach Wakelore.");
+    await screen.findByText("Couldn’t reach Wakelore.");
     expect(getCheckbox("French")).not.toBeChecked();
     server.setFault(null);
 
@@ -121,7 +121,7 @@ describe("with Pro", () => {
 
     await pressControl(/French/, "checkbox");
 
-    expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
+    expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
     expect(getCheckbox("French")).toBeChecked();
   });
 });

@@ -34,12 +34,11 @@ export function RingProblemBanner() {
 
   return (
     <SurfaceCard
-      role="alert"
       style={[styles.banner, { backgroundColor: colors.errorContainer }]}
     >
       <AppIcon name={RING_CHECK_ICONS[firstId].failing} color={colors.error} />
       <View style={styles.texts}>
-        <AppText variant="titleSmall">
+        <AppText role="alert" variant="titleSmall">
           {t(`diagnostics.banner.${lacksPermission ? "noRing" : "atRisk"}`)}
         </AppText>
         {blockedIds.map((id) => (

@@ -5,6 +5,7 @@ import { ActionButton } from "../../../components/ActionButton";
 import { AppText } from "../../../components/AppText";
 import { ListRow } from "../../../components/ListRow";
 import { OptionSheet } from "../../../components/OptionSheet";
+import { useAnnouncement } from "../../../components/useAnnouncement";
 import { useAppContext } from "../../../core/appContext";
 import { RING_SOUNDS, type RingSound } from "../../../models/alarm";
 import { startRingPreview } from "../services/ringPreview";
@@ -46,6 +47,7 @@ function SoundSheet({ sound, onChange, onClose }: SoundSheetProps) {
   // A new object on every press, so that pressing the same sound plays it again.
   const [preview, setPreview] = useState<{ sound: RingSound } | null>(null);
   const [hasFailed, setFailed] = useState(false);
+  useAnnouncement(hasFailed ? t("alarms.editor.previewFailed") : null);
 
   useEffect(() => {
     if (preview !== null) {

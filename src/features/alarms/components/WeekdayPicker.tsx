@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { AppText } from "../../../components/AppText";
@@ -6,6 +6,7 @@ import { Touchable } from "../../../components/Touchable";
 import { useTimeFormat } from "../../../core/time/useTimeFormat";
 import {
   DISPLAY_FONT_SCALE_LIMIT,
+  NARROW_WINDOW_WIDTH,
   RADIUS,
   SIZE,
   SPACE,
@@ -20,6 +21,7 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps) {
   const { colors } = useTheme();
   const { formatWeekday, orderedWeekdays } = useTimeFormat();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 
   return (
     <View style={styles.row}>
@@ -36,16 +38,22 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps) {
             aria-label={formatWeekday(weekday, "long")}
             aria-checked={isSelected}
             onPress={() => onChange(toggledWeekdays)}
-            style={styles.target}
+            style={[styles.target, isNarrow && styles.wrappedTarget]}
           >
-            <View style={[styles.circle, { backgroundColor }]}>
+            <View
+              style={[
+                styles.shape,
+                isNarrow ? styles.pill : styles.circle,
+                { backgroundColor },
+              ]}
+            >
               <AppText
                 variant="titleSmall"
                 tone={isSelected ? "onPrimary" : "onSurfaceVariant"}
                 maxFontSizeMultiplier={DISPLAY_FONT_SCALE_LIMIT}
-                style={styles.initial}
+                style={styles.name}
               >
-                {formatWeekday(weekday, "narrow")}
+                {formatWeekday(weekday, isNarrow ? "short" : "narrow")}
               </AppText>
             </View>
           </Touchable>
@@ -56,21 +64,27 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  // The targets touch each other and reach into the margin, to fit a narrow phone.
-  row: { flexDirection: "row", marginHorizontal: -SPACE.xs },
+  // The targets reach into the margin, so that each is 48 dp wide in a 360 dp window.
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    marginHorizontal: -SPACE.xs,
+  },
   target: {
-    flex: 1,
+    width: "14.28%",
     alignItems: "center",
     justifyContent: "center",
     minHeight: SIZE.touchTarget,
   },
-  circle: {
+  wrappedTarget: { width: "24.9%" },
+  shape: {
     width: "88%",
-    maxWidth: SIZE.touchTarget,
-    aspectRatio: 1,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.full,
   },
-  initial: { textTransform: "uppercase" },
+  circle: { maxWidth: SIZE.touchTarget, aspectRatio: 1 },
+  pill: { height: SIZE.touchTarget - SPACE.sm },
+  name: { textTransform: "capitalize" },
 });

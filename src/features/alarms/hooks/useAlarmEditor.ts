@@ -1,8 +1,7 @@
 import { nanoid } from "nanoid/non-secure";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import { alarmListAtom } from "../../../atoms/alarms";
-import { toastAtom } from "../../../atoms/toast";
 import { activeTopicIdsAtom } from "../../../atoms/topics";
 import { useAppContext } from "../../../core/appContext";
 import { showSaveError } from "../../../core/showSaveError";
@@ -42,9 +41,6 @@ export function useAlarmEditor(alarmId: string | undefined) {
   const [draft, setDraft] = useState<AlarmDraft>(initialDraft);
   const [conflict, setConflict] = useState<SaveConflict | null>(null);
   const [isSaving, setSaving] = useState(false);
-
-  // The list's "Rings in" toast would contradict the draft's countdown.
-  useEffect(() => store.set(toastAtom, null), [store]);
 
   /** Resolves with whether the draft was stored. */
   const saveDraft = async () => {

@@ -15,6 +15,7 @@ import { ADD_BUTTON_SIZE, AddAlarmButton } from "../components/AddAlarmButton";
 import { AlarmRow } from "../components/AlarmRow";
 import { NextAlarmBanner } from "../components/NextAlarmBanner";
 import { NoAlarms } from "../components/NoAlarms";
+import { ProLapseNotice } from "../components/ProLapseNotice";
 import { RingProblemBanner } from "../components/RingProblemBanner";
 import { RingRiskNotice } from "../components/RingRiskNotice";
 
@@ -44,14 +45,18 @@ export function AlarmsScreen() {
     );
   }
   return (
-    <ScreenLayout isTab isScrollable={false} header={header}>
+    <ScreenLayout
+      isTab
+      isScrollable={false}
+      header={header}
+      floatingButton={<AddAlarmButton onPress={openEditor} />}
+    >
       <FlatList
         data={alarms}
         renderItem={renderRow}
         ListHeaderComponent={ListHeader}
         contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.list]}
       />
-      <AddAlarmButton onPress={openEditor} />
     </ScreenLayout>
   );
 }
@@ -65,6 +70,7 @@ function ListHeader() {
     <View style={styles.listHeader}>
       <RingProblemBanner />
       <NextAlarmBanner />
+      <ProLapseNotice />
       <RingRiskNotice />
     </View>
   );

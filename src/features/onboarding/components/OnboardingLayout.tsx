@@ -1,12 +1,6 @@
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  AccessibilityInfo,
-  StatusBar,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { StatusBar, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -16,7 +10,9 @@ import { IconAction } from "../../../components/IconAction";
 import { ScreenLayout } from "../../../components/ScreenLayout";
 import { StepBar } from "../../../components/StepBar";
 import { SunriseScene } from "../../../components/SunriseScene";
+import { useAnnouncement } from "../../../components/useAnnouncement";
 import { useBackButton } from "../../../components/useBackButton";
+import { useIsKeyboardVisible } from "../../../components/useIsKeyboardVisible";
 import { ON_IMAGE_COLOR } from "../../../theme/palette";
 import {
   COMPACT_WINDOW_HEIGHT,
@@ -24,7 +20,6 @@ import {
   SIZE,
   SPACE,
 } from "../../../theme/tokens";
-import { useIsKeyboardVisible } from "../hooks/useIsKeyboardVisible";
 import type { StepProps } from "./stepProps";
 
 /** Below the status bar. */
@@ -65,7 +60,7 @@ export function OnboardingLayout({
   const hasIntroduction = !useIsKeyboardVisible();
 
   useBackButton(onBack, canGoBack);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   const header = (
     // The scene extends under the status bar.

@@ -6,6 +6,7 @@ import { EmptyState } from "../../../components/EmptyState";
 import { Overline } from "../../../components/Overline";
 import { SCREEN_CONTENT_STYLE } from "../../../components/ScreenLayout";
 import { SearchField } from "../../../components/SearchField";
+import { useAnnouncement } from "../../../components/useAnnouncement";
 import { useTimeFormat } from "../../../core/time/useTimeFormat";
 import type { LearnedItem } from "../../../models/progress";
 import { SPACE } from "../../../theme/tokens";
@@ -22,6 +23,14 @@ export function LearnedItemList({ items }: LearnedItemListProps) {
   const [query, setQuery] = useState("");
   const searchItems = useMemo(() => createItemSearch(items), [items]);
   const matches = searchItems(query);
+  const countText =
+    matches.length < items.length
+      ? t("progress.items.matchCount", {
+          matchCount: matches.length,
+          itemCount: items.length,
+        })
+      : t("progress.learnedCount", { count: items.length });
+  useAnnouncement(query === "" ? null : countText);
 
   return (
     <>
@@ -32,14 +41,7 @@ export function LearnedItemList({ items }: LearnedItemListProps) {
           clearLabel={t("progress.items.clearSearch")}
           onChange={setQuery}
         />
-        <Overline aria-live="polite" style={styles.count}>
-          {matches.length < items.length
-            ? t("progress.items.matchCount", {
-                matchCount: matches.length,
-                itemCount: items.length,
-              })
-            : t("progress.learnedCount", { count: items.length })}
-        </Overline>
+        <Overline style={styles.count}>{countText}</Overline>
       </View>
       <FlatList
         data={matches}

@@ -87,7 +87,7 @@ export function MonthGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.md },
+  grid: { paddingBottom: SPACE.md },
   week: { flexDirection: "row" },
   cell: {
     flex: 1,

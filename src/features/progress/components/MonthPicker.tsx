@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { AppIcon } from "../../../components/AppIcon";
 import { AppText } from "../../../components/AppText";
@@ -37,16 +37,22 @@ export function MonthPicker({
     { length: getYear(lastMonth) - getYear(firstMonth) + 1 },
     (_, index) => getYear(lastMonth) - index,
   );
+  const showMonth = (newMonth: string) => {
+    onChange(newMonth);
+    AccessibilityInfo.announceForAccessibility(
+      formatDate(`${newMonth}-01`, "month"),
+    );
+  };
   const selectYear = (year: number) => {
     const targetMonth = addMonths(month, 12 * (year - getYear(month)));
     const boundedMonth = targetMonth < firstMonth ? firstMonth : targetMonth;
-    onChange(boundedMonth > lastMonth ? lastMonth : boundedMonth);
+    showMonth(boundedMonth > lastMonth ? lastMonth : boundedMonth);
     setIsChoosingYear(false);
   };
   const monthName = formatDate(`${month}-01`, "month");
   const title = (
-    <AppText variant="titleSmall" aria-live="polite" style={styles.titleText}>
-      {monthName}
+    <AppText variant="titleSmall" style={styles.titleText}>
+      {monthName.charAt(0).toUpperCase() + monthName.slice(1)}
     </AppText>
   );
 
@@ -56,7 +62,7 @@ export function MonthPicker({
         icon="chevron-left"
         label={t("progress.calendar.previousMonth")}
         isDisabled={month <= firstMonth}
-        onPress={() => onChange(addMonths(month, -1))}
+        onPress={() => showMonth(addMonths(month, -1))}
       />
       {addMonths(firstMonth, 12) <= lastMonth ? (
         <Touchable
@@ -74,7 +80,7 @@ export function MonthPicker({
         icon="chevron-right"
         label={t("progress.calendar.nextMonth")}
         isDisabled={month >= lastMonth}
-        onPress={() => onChange(addMonths(month, 1))}
+        onPress={() => showMonth(addMonths(month, 1))}
       />
       {isChoosingYear && (
         <OptionSheet
@@ -101,6 +107,5 @@ const styles = StyleSheet.create({
   titleText: {
     flexShrink: 1,
     textAlign: "center",
-    textTransform: "capitalize",
   },
 });

@@ -1,5 +1,8 @@
+import { StyleSheet, useWindowDimensions } from "react-native";
+
 import { ListGroup } from "../../../components/ListGroup";
 import { SurfaceCard } from "../../../components/SurfaceCard";
+import { NARROW_WINDOW_WIDTH, SPACE } from "../../../theme/tokens";
 import { getMonth } from "../services/calendarDates";
 import type { ProgressOverview } from "../services/loadProgress";
 import { MonthGrid } from "./MonthGrid";
@@ -20,10 +23,11 @@ export function ProgressCards({
   onMonthChange,
   onDayPress,
 }: ProgressCardsProps) {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <>
       <StreakStatistics streaks={streaks} />
-      <SurfaceCard>
+      <SurfaceCard style={isNarrow && styles.fullWidth}>
         <MonthPicker
           month={month}
           firstMonth={getMonth(firstRecordDate ?? today)}
@@ -45,3 +49,8 @@ export function ProgressCards({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Gives each day the widest target that the window allows.
+  fullWidth: { marginHorizontal: -SPACE.lg },
+});

@@ -5,11 +5,8 @@ import { useTheme } from "react-native-paper";
 import { AppIcon } from "../../../components/AppIcon";
 import { AppText } from "../../../components/AppText";
 import { SurfaceCard } from "../../../components/SurfaceCard";
-import { SPACE } from "../../../theme/tokens";
+import { NARROW_WINDOW_WIDTH, SPACE } from "../../../theme/tokens";
 import type { Streaks } from "../services/streak";
-
-/** Below this window width, the cards need smaller contents to fit side by side. */
-const NARROW_WINDOW_WIDTH = 360;
 
 const STATISTICS = [
   { kind: "current", icon: "fire" },

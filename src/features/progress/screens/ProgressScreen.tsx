@@ -20,6 +20,7 @@ export function ProgressScreen() {
       footer={
         !canViewStreak && (
           <ActionButton
+            icon="lock-open-variant"
             label={t("progress.locked.unlock")}
             onPress={() => setPaywallRequest({ feature: "streak" })}
           />

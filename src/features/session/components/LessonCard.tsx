@@ -1,6 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { ThemeProvider } from "react-native-paper";
 
 import { AppIcon } from "../../../components/AppIcon";
@@ -16,14 +21,21 @@ import {
   SPACE,
 } from "../../../theme/tokens";
 
-const CARD_MARGIN = SPACE.lg;
 const CARD_PADDING = SPACE.xl;
+const MAX_CARD_WIDTH = 334;
 
-/** The width that a card's margins and padding take from the window. */
-export const LESSON_CARD_INSET = 2 * (CARD_MARGIN + CARD_PADDING);
+function getCardWidth(windowWidth: number): number {
+  return Math.min(windowWidth - 2 * SPACE.lg, MAX_CARD_WIDTH);
+}
+
+export function getCardTextWidth(windowWidth: number): number {
+  return getCardWidth(windowWidth) - 2 * CARD_PADDING;
+}
 
 interface LessonCardProps {
   title: string;
+  /** A screen reader reaches only the current card. */
+  isCurrent: boolean;
   isReview: boolean;
   /** The hint at the bottom, which can be pressed in place of a swipe. */
   next?: { label: string; onPress: () => void };
@@ -32,20 +44,29 @@ interface LessonCardProps {
 
 export function LessonCard({
   title,
+  isCurrent,
   isReview,
   next,
   children,
 }: LessonCardProps) {
   const { t } = useTranslation();
+  const width = getCardWidth(useWindowDimensions().width);
   return (
     <ThemeProvider theme={LIGHT_THEME}>
-      <View style={styles.card}>
+      <View aria-hidden={!isCurrent} style={[styles.card, { width }]}>
         <View style={styles.header}>
-          <Overline role="heading" tone="primary">
+          <Overline
+            role="heading"
+            tone="primary"
+            maxFontSizeMultiplier={DISPLAY_FONT_SCALE_LIMIT}
+          >
             {title}
           </Overline>
           {isReview && (
-            <Overline tone="tertiary">
+            <Overline
+              tone="tertiary"
+              maxFontSizeMultiplier={DISPLAY_FONT_SCALE_LIMIT}
+            >
               {t("session.lesson.topicComplete")}
             </Overline>
           )}
@@ -74,7 +95,7 @@ export function LessonCard({
 const styles = StyleSheet.create({
   card: {
     flex: 1,
-    marginHorizontal: CARD_MARGIN,
+    alignSelf: "center",
     borderRadius: RADIUS.lessonCard,
     backgroundColor: LESSON_CARD_COLOR,
     overflow: "hidden",

@@ -1,12 +1,26 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet, Text, TextInput, View } from "react-native";
+import {
+  Platform,
+  StyleSheet,
+  Text,
+  TextInput,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { ActionButton } from "../../../components/ActionButton";
 import { ScreenLayout } from "../../../components/ScreenLayout";
+import { useIsKeyboardVisible } from "../../../components/useIsKeyboardVisible";
 import { useAppContext } from "../../../core/appContext";
-import { FONT, RADIUS, SIZE, SPACE } from "../../../theme/tokens";
+import {
+  COMPACT_WINDOW_HEIGHT,
+  FONT,
+  RADIUS,
+  SIZE,
+  SPACE,
+} from "../../../theme/tokens";
 import { getAccentedLetters } from "../services/accentedLetters";
 import { registerTouch } from "../services/ringer";
 import { AnswerKey } from "./AnswerKey";
@@ -39,6 +53,8 @@ export function TypedQuestion({
   const { topic, question } = lesson;
   const [beforeGap, afterGap] = question.prompt.split(GAP_MARKER);
   const accentedLetters = getAccentedLetters(topic.subjectLang);
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isHeaderHidden = useIsKeyboardVisible() && isCompact;
   const isEmpty = response.trim() === "";
 
   const changeResponse = (text: string) => {
@@ -59,7 +75,7 @@ export function TypedQuestion({
 
   // The controls scroll with the prompt, since a small phone's keyboard leaves little room.
   return (
-    <ScreenLayout header={header}>
+    <ScreenLayout header={!isHeaderHidden && header}>
       <QuestionPrompt lesson={lesson}>
         {beforeGap}
         {afterGap !== undefined && (

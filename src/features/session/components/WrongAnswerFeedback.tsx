@@ -4,6 +4,7 @@ import { useTheme } from "react-native-paper";
 
 import { AppIcon } from "../../../components/AppIcon";
 import { AppText } from "../../../components/AppText";
+import { useAnnouncement } from "../../../components/useAnnouncement";
 import { SPACE } from "../../../theme/tokens";
 
 const WRONG_ANSWERS_BEFORE_HINT = 3;
@@ -17,6 +18,8 @@ export function WrongAnswerFeedback({
 }: WrongAnswerFeedbackProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hasHint = wrongAnswerCount >= WRONG_ANSWERS_BEFORE_HINT;
+  useAnnouncement(hasHint ? t("session.challenge.stuck") : null);
   if (wrongAnswerCount === 0) {
     return null;
   }
@@ -27,12 +30,8 @@ export function WrongAnswerFeedback({
         <AppText variant="titleSmall" tone="error">
           {t("session.challenge.wrong")}
         </AppText>
-        {wrongAnswerCount >= WRONG_ANSWERS_BEFORE_HINT && (
-          <AppText
-            variant="bodyMedium"
-            tone="onSurfaceVariant"
-            aria-live="polite"
-          >
+        {hasHint && (
+          <AppText variant="bodyMedium" tone="onSurfaceVariant">
             {t("session.challenge.stuck")}
           </AppText>
         )}

@@ -5,7 +5,7 @@ import {
   COMPACT_WINDOW_HEIGHT,
   DISPLAY_FONT_SCALE_LIMIT,
 } from "../../../theme/tokens";
-import { LESSON_CARD_INSET } from "../components/LessonCard";
+import { getCardTextWidth } from "../components/LessonCard";
 import { fitFontSize } from "../services/fitFontSize";
 import { splitReading } from "../services/lessonText";
 
@@ -13,7 +13,7 @@ import { splitReading } from "../services/lessonText";
 export function useCardTypography({ topic, item }: SessionLesson) {
   const { width, height, fontScale } = useWindowDimensions();
   const textWidth =
-    (width - LESSON_CARD_INSET) / Math.min(fontScale, DISPLAY_FONT_SCALE_LIMIT);
+    getCardTextWidth(width) / Math.min(fontScale, DISPLAY_FONT_SCALE_LIMIT);
   const isCompact = height < COMPACT_WINDOW_HEIGHT;
   const maxSentenceSize = isCompact ? 20 : 28;
 
@@ -29,7 +29,7 @@ export function useCardTypography({ topic, item }: SessionLesson) {
   return {
     termStyle: fitFontSize(
       term.split(" "),
-      width - LESSON_CARD_INSET,
+      getCardTextWidth(width),
       isCompact ? 40 : 48,
     ),
     meaningStyle: fitFontSize(

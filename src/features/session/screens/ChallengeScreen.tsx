@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
+import { useAnnouncement } from "../../../components/useAnnouncement";
 import { useAppContext } from "../../../core/appContext";
 import { ChoiceQuestion } from "../components/ChoiceQuestion";
 import { OrderQuestion } from "../components/OrderQuestion";
@@ -25,6 +26,8 @@ export function ChallengeScreen({ session, lesson }: SessionStepProps) {
   const context = useAppContext();
   const { shakeStyle, startShake } = useShake();
   const QuestionComponent = QUESTION_COMPONENTS[lesson.question.kind];
+
+  useAnnouncement(t(`session.challenge.kind.${lesson.question.kind}`));
 
   const submitResponse = (response: string | string[]) => {
     const isCorrect = checkAnswer(lesson, response);

@@ -7,6 +7,7 @@ import { Carousel, type CarouselRef } from "react-native-reanimated-carousel";
 
 import { ActionButton } from "../../../components/ActionButton";
 import { ScreenLayout } from "../../../components/ScreenLayout";
+import { useAnnouncement } from "../../../components/useAnnouncement";
 import { useAppContext } from "../../../core/appContext";
 import { RADIUS, SPACE } from "../../../theme/tokens";
 import { ExampleCardContent } from "../components/ExampleCardContent";
@@ -20,12 +21,14 @@ import { startChallenge } from "../services/sessionActions";
 
 /** Vertical drags below this horizontal distance scroll a long card. */
 const SWIPE_THRESHOLD = 12;
+/** The cards and their dots, in dp at a font scale of 1. */
+const MAX_DECK_HEIGHT = 560;
 
 export function LessonScreen({ session, lesson }: SessionStepProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const context = useAppContext();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const carouselRef = useRef<CarouselRef>(null);
   const [cardIndex, setCardIndex] = useState(0);
@@ -51,6 +54,7 @@ export function LessonScreen({ session, lesson }: SessionStepProps) {
       Content: ExampleCardContent,
     },
   ];
+  useAnnouncement(cards[cardIndex]?.title ?? null);
   const selectCard = (index: number) => {
     setCardIndex(index);
     // A screen reader's activation sends no touch event.
@@ -75,58 +79,68 @@ export function LessonScreen({ session, lesson }: SessionStepProps) {
         />
       }
     >
-      <Carousel
-        ref={carouselRef}
-        data={cards}
-        loop={false}
-        itemSize={width}
-        style={styles.carousel}
-        onConfigurePanGesture={(gesture) =>
-          gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])
-        }
-        onSnapToItem={selectCard}
-        renderItem={({ item: { title, nextLabel, Content }, index }) => (
-          <LessonCard
-            title={title}
-            isReview={lesson.isReview}
-            next={
-              nextLabel === null
-                ? undefined
-                : { label: nextLabel, onPress: () => showCard(index + 1) }
-            }
-          >
-            <Content lesson={lesson} />
-          </LessonCard>
-        )}
-      />
       <View
-        accessible
-        role="slider"
-        aria-label={t("session.lesson.card", {
-          number: cardIndex + 1,
-          total: cards.length,
-        })}
-        accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const index =
-            cardIndex + (nativeEvent.actionName === "increment" ? 1 : -1);
-          showCard(Math.min(Math.max(index, 0), cards.length - 1));
-        }}
-        style={styles.dots}
+        style={[
+          styles.deck,
+          { maxHeight: MAX_DECK_HEIGHT * Math.max(fontScale, 1) },
+        ]}
       >
-        {cards.map(({ title }, index) => (
-          <View
-            key={title}
-            style={[
-              styles.dot,
-              index === cardIndex && styles.currentDot,
-              {
-                backgroundColor:
-                  index === cardIndex ? colors.primary : colors.outlineVariant,
-              },
-            ]}
-          />
-        ))}
+        <Carousel
+          ref={carouselRef}
+          data={cards}
+          loop={false}
+          itemSize={width}
+          style={styles.carousel}
+          onConfigurePanGesture={(gesture) =>
+            gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])
+          }
+          onSnapToItem={selectCard}
+          renderItem={({ item: { title, nextLabel, Content }, index }) => (
+            <LessonCard
+              title={title}
+              isCurrent={index === cardIndex}
+              isReview={lesson.isReview}
+              next={
+                nextLabel === null
+                  ? undefined
+                  : { label: nextLabel, onPress: () => showCard(index + 1) }
+              }
+            >
+              <Content lesson={lesson} />
+            </LessonCard>
+          )}
+        />
+        <View
+          accessible
+          role="slider"
+          aria-label={t("session.lesson.card", {
+            number: cardIndex + 1,
+            total: cards.length,
+          })}
+          accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+          onAccessibilityAction={({ nativeEvent }) => {
+            const index =
+              cardIndex + (nativeEvent.actionName === "increment" ? 1 : -1);
+            showCard(Math.min(Math.max(index, 0), cards.length - 1));
+          }}
+          style={styles.dots}
+        >
+          {cards.map(({ title }, index) => (
+            <View
+              key={title}
+              style={[
+                styles.dot,
+                index === cardIndex && styles.currentDot,
+                {
+                  backgroundColor:
+                    index === cardIndex
+                      ? colors.primary
+                      : colors.outlineVariant,
+                },
+              ]}
+            />
+          ))}
+        </View>
       </View>
     </ScreenLayout>
   );
@@ -134,6 +148,7 @@ export function LessonScreen({ session, lesson }: SessionStepProps) {
 
 const styles = StyleSheet.create({
   carousel: { flex: 1, width: "100%" },
+  deck: { flex: 1, marginVertical: "auto" },
   dots: {
     flexDirection: "row",
     justifyContent: "center",

@@ -12,6 +12,7 @@ import { AppText } from "../../../components/AppText";
 import { FIELD_ICONS } from "../../../components/FieldIcon";
 import { Pill } from "../../../components/Pill";
 import { SunriseScene } from "../../../components/SunriseScene";
+import { useAnnouncement } from "../../../components/useAnnouncement";
 import { useAppContext } from "../../../core/appContext";
 import { MINUTE_MS } from "../../../core/time/durations";
 import { useNowMs } from "../../../core/time/useNowMs";
@@ -32,6 +33,15 @@ export function RingingScreen({ session, lesson }: SessionStepProps) {
   const { formatDate, formatTime, getLocalDate, getTimeOfDay, getTimeParts } =
     useTimeFormat();
   const nowMs = useNowMs(MINUTE_MS);
+  const silencedText = session.isSilenced
+    ? t(
+        session.nextReturnAt
+          ? "session.ringing.returnsAt"
+          : "session.ringing.expiresAt",
+        { time: formatTime(getTimeOfDay(getSessionDeadline(session))) },
+      )
+    : null;
+  useAnnouncement(silencedText);
 
   return (
     <View
@@ -81,16 +91,9 @@ export function RingingScreen({ session, lesson }: SessionStepProps) {
         </View>
       </ScrollView>
       <View style={styles.footer}>
-        {session.isSilenced && (
+        {silencedText !== null && (
           <AppText role="alert" variant="labelLarge" style={styles.text}>
-            {t(
-              session.nextReturnAt
-                ? "session.ringing.returnsAt"
-                : "session.ringing.expiresAt",
-              {
-                time: formatTime(getTimeOfDay(getSessionDeadline(session))),
-              },
-            )}
+            {silencedText}
           </AppText>
         )}
         <ActionButton

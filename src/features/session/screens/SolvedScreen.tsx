@@ -18,11 +18,12 @@ import { AppIcon } from "../../../components/AppIcon";
 import { AppText } from "../../../components/AppText";
 import { SCREEN_CONTENT_STYLE } from "../../../components/ScreenLayout";
 import { SunriseScene } from "../../../components/SunriseScene";
+import { useAnnouncement } from "../../../components/useAnnouncement";
 import { useAppContext } from "../../../core/appContext";
 import { useTimeFormat } from "../../../core/time/useTimeFormat";
 import type { AlarmSession } from "../../../models/session";
-import { LIGHT_COLORS } from "../../../theme/palette";
-import { SPACE } from "../../../theme/tokens";
+import { LIGHT_COLORS, SCENE_COLORS } from "../../../theme/palette";
+import { COMPACT_WINDOW_HEIGHT, SPACE } from "../../../theme/tokens";
 import { StreakCard } from "../../progress/components/StreakCard";
 import { LearnedItemsCard } from "../components/LearnedItemsCard";
 import { TopicCompleteCard } from "../components/TopicCompleteCard";
@@ -37,7 +38,9 @@ export function SolvedScreen({ session }: SolvedScreenProps) {
   const { colors } = useTheme();
   const context = useAppContext();
   const insets = useSafeAreaInsets();
-  const sceneHeight = useWindowDimensions().height * 0.34;
+  const { height } = useWindowDimensions();
+  const isCompact = height < COMPACT_WINDOW_HEIGHT;
+  const sceneHeight = height * (isCompact ? 0.26 : 0.34) - insets.top;
   const { formatTime, getTimeOfDay } = useTimeFormat();
   const setLandingScreen = useSetAtom(landingScreenAtom);
 
@@ -50,6 +53,11 @@ export function SolvedScreen({ session }: SolvedScreenProps) {
       time: formatTime(solvedTime),
     },
   );
+  const title =
+    session.returns === 0
+      ? t("session.solved.firstRing")
+      : t("session.solved.afterReturns", { count: session.returns });
+  useAnnouncement(title);
   const closeTo = (screen: LandingScreen) => {
     setLandingScreen(screen);
     void closeSolvedSession(context);
@@ -62,13 +70,14 @@ export function SolvedScreen({ session }: SolvedScreenProps) {
         { backgroundColor: colors.background, paddingBottom: insets.bottom },
       ]}
     >
+      <View style={[styles.statusBar, { height: insets.top }]} />
       <ScrollView bounces={false}>
         <View style={{ height: sceneHeight }}>
           <SunriseScene
             time="morning"
             horizon={80}
-            sunY={56}
-            sunDiameter={sceneHeight / 2.6}
+            sunY={50}
+            sunDiameter={sceneHeight / 2.3}
             groundColor={colors.background}
           >
             <AppIcon
@@ -82,12 +91,10 @@ export function SolvedScreen({ session }: SolvedScreenProps) {
           <View style={styles.titles}>
             <AppText
               role="heading"
-              variant="headlineLarge"
+              variant={isCompact ? "headlineMedium" : "headlineLarge"}
               style={styles.centred}
             >
-              {session.returns === 0
-                ? t("session.solved.firstRing")
-                : t("session.solved.afterReturns", { count: session.returns })}
+              {title}
             </AppText>
             <AppText tone="onSurfaceVariant" style={styles.centred}>
               {session.isTest ? t("session.solved.test") : greeting}
@@ -115,6 +122,8 @@ export function SolvedScreen({ session }: SolvedScreenProps) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  // Keeps the light status bar icons legible while the content scrolls.
+  statusBar: { backgroundColor: SCENE_COLORS.morning.sky[0].color },
   titles: { gap: SPACE.xs, paddingVertical: SPACE.sm },
   centred: { textAlign: "center" },
   done: { margin: SPACE.lg, marginTop: SPACE.sm },

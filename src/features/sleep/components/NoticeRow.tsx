@@ -5,6 +5,7 @@ import { useTheme } from "react-native-paper";
 import { ActionButton } from "../../../components/ActionButton";
 import { AppIcon, type IconName } from "../../../components/AppIcon";
 import { AppText } from "../../../components/AppText";
+import { useAnnouncement } from "../../../components/useAnnouncement";
 import { DISPLAY_FONT_SCALE_LIMIT, SPACE } from "../../../theme/tokens";
 
 interface NoticeRowProps {
@@ -22,6 +23,7 @@ export function NoticeRow({
 }: NoticeRowProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  useAnnouncement(isError ? text : null);
   const tone = isError ? "error" : "onSurfaceVariant";
 
   return (
@@ -29,7 +31,7 @@ export function NoticeRow({
       <AppIcon name={icon} size={20} color={colors[tone]} />
       <AppText
         role={isError ? "alert" : undefined}
-        aria-live="polite"
+
         variant="bodyMedium"
         tone={tone}
         maxFontSizeMultiplier={DISPLAY_FONT_SCALE_LIMIT}

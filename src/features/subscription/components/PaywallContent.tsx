@@ -16,7 +16,12 @@ import { SunriseScene } from "../../../components/SunriseScene";
 import { ToastHost } from "../../../components/ToastHost";
 import type { ProFeature } from "../../../models/entitlement";
 import { ON_IMAGE_COLOR, SCENE_COLORS } from "../../../theme/palette";
-import { COMPACT_WINDOW_HEIGHT, RADIUS, SPACE } from "../../../theme/tokens";
+import {
+  COMPACT_WINDOW_HEIGHT,
+  RADIUS,
+  SIZE,
+  SPACE,
+} from "../../../theme/tokens";
 import { BenefitList } from "./BenefitList";
 import { PurchasePanel } from "./PurchasePanel";
 
@@ -35,7 +40,7 @@ export function PaywallContent({ feature, onClose }: PaywallContentProps) {
 
   return (
     <View
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       style={[
         styles.screen,
@@ -73,7 +78,7 @@ export function PaywallContent({ feature, onClose }: PaywallContentProps) {
           onPress={onClose}
         />
       </View>
-      <View style={styles.toastArea}>
+      <View style={[styles.toastArea, { top: insets.top + SIZE.button }]}>
         <ToastHost />
       </View>
     </View>
@@ -87,10 +92,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   offer: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.xs },
   close: { position: "absolute", right: SPACE.sm, borderRadius: RADIUS.full },
-  // Ends above the plans, so that a toast does not cover the Subscribe button.
-  toastArea: {
-    ...StyleSheet.absoluteFill,
-    bottom: 172,
-    pointerEvents: "box-none",
-  },
+  // At the top, where a toast covers neither the plans nor the Subscribe button.
+  toastArea: { position: "absolute", left: 0, right: 0 },
 });

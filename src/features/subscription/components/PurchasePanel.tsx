@@ -7,6 +7,7 @@ import { ActionButton } from "../../../components/ActionButton";
 import { AppIcon } from "../../../components/AppIcon";
 import { AppText } from "../../../components/AppText";
 import { SurfaceCard } from "../../../components/SurfaceCard";
+import { useAnnouncement } from "../../../components/useAnnouncement";
 import { useAppContext } from "../../../core/appContext";
 import type { Plan } from "../../../core/platform/billing";
 import { SPACE } from "../../../theme/tokens";
@@ -76,17 +77,17 @@ export function PurchasePanel() {
 function StoreNotice({ status }: { status: "loading" | "failed" }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const title = t(`subscription.store.${status}.title`);
+  useAnnouncement(status === "failed" ? title : null);
   return (
-    <SurfaceCard accessible aria-live="polite" style={styles.notice}>
+    <SurfaceCard accessible style={styles.notice}>
       {status === "loading" ? (
         <ActivityIndicator color={colors.primary} />
       ) : (
         <AppIcon name="store-off-outline" size={28} />
       )}
       <View style={styles.noticeTexts}>
-        <AppText variant="titleSmall">
-          {t(`subscription.store.${status}.title`)}
-        </AppText>
+        <AppText variant="titleSmall">{title}</AppText>
         <AppText variant="bodyMedium" tone="onSurfaceVariant">
           {t(`subscription.store.${status}.message`)}
         </AppText>

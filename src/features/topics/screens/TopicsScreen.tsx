@@ -1,8 +1,9 @@
-import { useAtomValue } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { limitsAtom } from "../../../atoms/subscription";
+import { toastAtom } from "../../../atoms/toast";
 import { ActionButton } from "../../../components/ActionButton";
 import { ScreenLayout } from "../../../components/ScreenLayout";
 import { StackHeader } from "../../../components/StackHeader";
@@ -15,6 +16,7 @@ export function TopicsScreen() {
   const context = useAppContext();
   const { t } = useTranslation();
   const { maxTopicCount } = useAtomValue(limitsAtom);
+  const setToast = useSetAtom(toastAtom);
   const [isChangingTopic, setIsChangingTopic] = useState(false);
 
   // Retry repeats an action of the list that showed the failure, and of no other.
@@ -31,7 +33,10 @@ export function TopicsScreen() {
           <ActionButton
             icon="swap-horizontal"
             label={t("topics.change.action")}
-            onPress={() => setIsChangingTopic(true)}
+            onPress={() => {
+              setToast(null);
+              setIsChangingTopic(true);
+            }}
           />
         )
       }
