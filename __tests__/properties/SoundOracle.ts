@@ -167,11 +167,12 @@ export class SoundOracle {
       return Infinity;
     }
     const intervalMs = session.returnMinutes * MINUTE_MS;
+    // A kill while the returns are being moved guarantees only the first of them.
+    const [laterReturnCount, gapMs] = this.isPlanComplete
+      ? [RETURN_COUNTS[this.profile] - 1, intervalMs]
+      : [1, 2 * intervalMs];
     const planEndMs =
-      this.returnPlan.plannedAtMs +
-      (RETURN_COUNTS[this.profile] - 1) * intervalMs;
-    // A kill while the returns are being moved can leave one gap of two intervals.
-    const gapMs = this.isPlanComplete ? intervalMs : 2 * intervalMs;
+      this.returnPlan.plannedAtMs + laterReturnCount * intervalMs;
     return clock.nowMs <= planEndMs ? clock.nowMs + gapMs : Infinity;
   }
 
