@@ -1,9 +1,7 @@
 import { alarmListAtom, storageStatusAtom } from "../../../src/atoms/alarms";
 import { MINUTE_MS } from "../../../src/core/time/durations";
-import {
-  editAlarms,
-  setNextOccurrenceSkipped,
-} from "../../../src/features/alarms/services/alarmActions";
+import { setNextOccurrenceSkipped } from "../../../src/features/alarms/services/alarmActions";
+import { editAlarms } from "../../../src/features/alarms/services/editAlarms";
 import {
   closeSolvedSession,
   scheduleTestAlarm,

@@ -1,11 +1,13 @@
 import { alarmListAtom } from "../../../src/atoms/alarms";
 import { userTopicsAtom } from "../../../src/atoms/topics";
 import type { AppContext } from "../../../src/core/appContext";
+import { downloadTopic } from "../../../src/features/topics/services/topicDownloads";
 import {
   addTopic,
   removeTopic,
   replaceFirstTopic,
 } from "../../../src/features/topics/services/userTopics";
+import { getSession } from "../../support/phone";
 import {
   createTopicPhone,
   FRENCH,
@@ -49,7 +51,7 @@ describe("addTopic", () => {
     expect(await readChosenTopicIds(phone)).toContain("french");
   });
 
-  it("chooses a topic once if it is ticked twice", async () => {
+  it("chooses a topic once if it is added twice", async () => {
     const { context } = await createTopicPhone({ isPro: true });
 
     await Promise.all([
@@ -105,6 +107,32 @@ describe("removeTopic", () => {
 });
 
 describe("replaceFirstTopic", () => {
+  it("keeps the stored topics when it runs before the database has loaded", async () => {
+    const { phone } = await createTopicPhone(THREE_TOPICS);
+    phone.sqlDriver.failure = "all";
+    const context = await restartApp(phone);
+    phone.sqlDriver.failure = "none";
+
+    await replaceFirstTopic(context, "french");
+
+    expect(await readChosenTopicIds(phone)).toEqual(["french", "python"]);
+  });
+
+  it("applies to an alarm that becomes due during the write", async () => {
+    const { phone, context } = await createTopicPhone({ alarms: [{}] });
+    await downloadTopic(context, "french");
+    const { sqlDriver } = phone;
+    const executeBatch = sqlDriver.executeBatch.bind(sqlDriver);
+    jest.spyOn(sqlDriver, "executeBatch").mockImplementationOnce((batch) => {
+      phone.clock.nowMs = Date.parse("2027-01-11T07:00:00Z");
+      return executeBatch(batch);
+    });
+
+    await replaceFirstTopic(context, "french");
+
+    expect(getSession(phone)?.itemIds).toEqual(["french.easy-1"]);
+  });
+
   it("moves the alarms to the new topic", async () => {
     const { context } = await createTopicPhone({ alarms: [{}] });
 

@@ -1,21 +1,13 @@
 import { nanoid } from "nanoid/non-secure";
 
-import { alarmListAtom, storageStatusAtom } from "../../../atoms/alarms";
 import type { AppContext } from "../../../core/appContext";
-import { buildAlarmChangeStatements } from "../../../core/database/alarmTable";
-import type { SqlStatement } from "../../../core/platform/dependencies";
 import { toIsoString } from "../../../core/time/localTime";
 import type { Alarm, AlarmDraft } from "../../../models/alarm";
-import { commitStatements } from "../../session/services/engineStorage";
-import { reconcileAlarms } from "../../session/services/reconcileAlarms";
-import {
-  getKeptExclusions,
-  listDueOccurrences,
-  scheduleFromNow,
-} from "./alarmOccurrences";
+import { getKeptExclusions } from "./alarmOccurrences";
 import { assertAlarmFits, parseAlarmDraft } from "./alarmValidation";
+import { editAlarms } from "./editAlarms";
 
-// Every action stores its change before it shows, and rejects if it cannot.
+// Every action commits its change before it updates the atoms, and rejects if it cannot.
 
 /** Creates an alarm, or replaces and enables the one with alarmId. */
 export function saveAlarm(
@@ -62,7 +54,7 @@ export function saveAlarmEnabled(
   }));
 }
 
-/** Skips the next occurrence of a weekday alarm, or takes the skip back. */
+/** Skips the next occurrence of a weekday alarm, or cancels the skip. */
 export function setNextOccurrenceSkipped(
   context: AppContext,
   alarmId: string,
@@ -75,46 +67,6 @@ export function setNextOccurrenceSkipped(
         ? (alarm.skippedOccurrenceAt ?? alarm.nextOccurrenceAt)
         : null,
   }));
-}
-
-/**
- * Replaces the alarm list with the result of edit, and reschedules the alarms that
- * are new objects. otherStatements are committed in the same transaction.
- */
-export async function editAlarms(
-  context: AppContext,
-  edit: (alarms: Alarm[]) => Alarm[],
-  otherStatements: SqlStatement[] = [],
-): Promise<void> {
-  const { clock, store } = context;
-  // An occurrence that is already due rings first, so that the edit cannot lose it.
-  await reconcileAlarms(context);
-  await reconcileAlarms(context, async () => {
-    if (store.get(storageStatusAtom) !== "ready") {
-      throw new Error("Cannot edit alarms: the database is not loaded");
-    }
-    const moment = {
-      nowMs: clock.getNowMs(),
-      getUtcOffsetMinutes: clock.getUtcOffsetMinutes,
-    };
-    const previousAlarms = store.get(alarmListAtom);
-    // An occurrence that waits for a lesson is still due, and must stay pending.
-    const dueOccurrences = listDueOccurrences(previousAlarms, moment);
-    const isStillDue = ({ id, enabled, nextOccurrenceAt }: Alarm) =>
-      enabled &&
-      nextOccurrenceAt !== null &&
-      dueOccurrences.some(({ alarm }) => alarm.id === id);
-    const alarms = edit(previousAlarms).map((alarm) =>
-      previousAlarms.includes(alarm) || isStillDue(alarm)
-        ? alarm
-        : scheduleFromNow(alarm, moment),
-    );
-    await commitStatements(context, [
-      ...buildAlarmChangeStatements(previousAlarms, alarms),
-      ...otherStatements,
-    ]);
-    store.set(alarmListAtom, alarms);
-  });
 }
 
 function updateAlarm(

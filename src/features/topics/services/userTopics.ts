@@ -1,16 +1,14 @@
-import { Mutex } from "async-mutex";
-import { atom } from "jotai";
-
 import { userTopicsAtom } from "../../../atoms/topics";
 import type { AppContext } from "../../../core/appContext";
 import { buildUserTopicStatements } from "../../../core/database/userTopicTable";
 import { toIsoString } from "../../../core/time/localTime";
-import { editAlarms } from "../../alarms/services/alarmActions";
+import {
+  commitAlarmEdit,
+  runEngineEdit,
+} from "../../alarms/services/editAlarms";
 import { ensureTopicStored } from "./topicDownloads";
 
-// Every action stores its change before it shows, and rejects if it cannot.
-
-const mutexAtom = atom(() => new Mutex());
+// Every action commits its change before it updates the atoms, and rejects if it cannot.
 
 /** Downloads the topic if needed, and chooses it only if that succeeds. */
 export async function addTopic(
@@ -46,7 +44,7 @@ function editUserTopics(
   edit: (topicIds: string[]) => string[],
 ): Promise<void> {
   const { clock, store } = context;
-  return store.get(mutexAtom).runExclusive(async () => {
+  return runEngineEdit(context, async () => {
     const previousTopics = store.get(userTopicsAtom);
     const topicIds = [
       ...new Set(edit(previousTopics.map(({ topicId }) => topicId))),
@@ -64,7 +62,7 @@ function editUserTopics(
         },
     );
 
-    await editAlarms(
+    await commitAlarmEdit(
       context,
       (alarms) =>
         alarms.map((alarm) =>
