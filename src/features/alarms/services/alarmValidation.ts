@@ -44,9 +44,13 @@ export class DuplicateAlarmError extends Error {
   }
 }
 
-/** Returns only the draft's fields, normalized. Throws if one is out of range. */
+/** Returns only the draft's fields, normalized. Throws an error that names each invalid field. */
 export function parseAlarmDraft(draft: AlarmDraft): AlarmDraft {
-  return v.parse(alarmDraftSchema, draft);
+  const result = v.safeParse(alarmDraftSchema, draft);
+  if (!result.success) {
+    throw new RangeError(v.summarize(result.issues));
+  }
+  return result.output;
 }
 
 /** Throws AlarmLimitError or DuplicateAlarmError. */
