@@ -1,3 +1,6 @@
+import { waitFor } from "@testing-library/react-native";
+
+import type { FakePhone } from "../../../dev/fakes/FakePhone";
 import type { FixtureFault, FixtureServer } from "../../../dev/FixtureServer";
 import { REQUEST_TIMEOUT_MS } from "../../../src/core/api/runRequest";
 import {
@@ -9,6 +12,7 @@ import {
   soundDownloadsAtom,
   storedDigestsAtom,
 } from "../../../src/features/sleep/sleepAtoms";
+import { getContext } from "../../support/phone";
 import {
   createSleepPhone,
   listAudibleSounds,
@@ -17,6 +21,14 @@ import {
 
 function countDownloads(server: FixtureServer): number {
   return server.requestedUrls.filter((url) => url === "/sounds/rain").length;
+}
+
+async function timeOutDownload(phone: FakePhone, server: FixtureServer) {
+  server.setFault({ type: "delay", delayMs: 60_000 }, /rain/);
+  const start = startSleep(getContext(phone));
+  await waitFor(() => expect(countDownloads(server)).toBe(1));
+  await phone.clock.advanceBy(REQUEST_TIMEOUT_MS);
+  await start;
 }
 
 it("plays a downloaded sound offline after a relaunch", async () => {
@@ -95,19 +107,23 @@ it.each<[FixtureFault, string]>([
 
 it("fails a stalled download after the timeout", async () => {
   const { phone, context, server } = await createSleepPhone();
-  server.setFault({ type: "delay", delayMs: 60_000 }, /rain/);
-  const start = startSleep(context);
-  while (countDownloads(server) === 0) {
-    await new Promise((resolve) => setImmediate(resolve));
-  }
 
-  await phone.clock.advanceBy(REQUEST_TIMEOUT_MS);
-  await start;
+  await timeOutDownload(phone, server);
 
   expect(context.store.get(soundDownloadsAtom).rain).toEqual({
     state: "failed",
     failure: "timeout",
   });
+});
+
+it("stays failed when a progress event arrives after the timeout", async () => {
+  const { phone, context, server } = await createSleepPhone();
+  const downloadFile = jest.spyOn(phone.fileStore, "downloadFile");
+  await timeOutDownload(phone, server);
+
+  downloadFile.mock.calls[0][0].onProgress(1);
+
+  expect(context.store.get(soundDownloadsAtom).rain?.state).toBe("failed");
 });
 
 it("keeps playing the current sound when the next one cannot be downloaded", async () => {

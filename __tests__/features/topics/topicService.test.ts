@@ -1,10 +1,19 @@
 import { waitFor } from "@testing-library/react-native";
 
 import { updateUserSettings } from "../../../src/features/settings/services/userSettings";
+import {
+  downloadTopic,
+  isTopicStored,
+} from "../../../src/features/topics/services/topicDownloads";
 import { syncTopics } from "../../../src/features/topics/services/topicService";
 import { replaceFirstTopic } from "../../../src/features/topics/services/userTopics";
 import { buildPack, EVERY_DAY } from "../../support/builders";
-import { advanceTo, getSession, solveSession } from "../../support/phone";
+import {
+  advanceTo,
+  getContext,
+  getSession,
+  solveSession,
+} from "../../support/phone";
 import {
   createTopicPhone,
   FRENCH,
@@ -93,6 +102,35 @@ it("fetches the missing pack of a chosen topic at launch", async () => {
   await restartApp(phone);
 
   expect(await readStoredItems(phone, "french")).toEqual(FRENCH.items);
+});
+
+it("starts no further download once an alarm rings", async () => {
+  const { server, phone, context } = await createTopicPhone({ alarms: [{}] });
+  await replaceFirstTopic(context, "french");
+  await advanceTo(phone, "2027-01-11T06:59:59Z");
+  server.setFault({ type: "delay", delayMs: 500 }, /^\/topics/);
+  const sync = syncTopics(context);
+
+  await advanceTo(phone, "2027-01-11T07:00:00Z");
+  await sync;
+
+  expect(server.requestedUrls).toEqual(["/topics?explainLang=en"]);
+});
+
+it("keeps a topic that is downloaded while the catalog cache loads", async () => {
+  const { phone } = await createTopicPhone();
+  phone.forceQuit();
+  const { values } = phone.keyValueStore;
+  jest.spyOn(phone.keyValueStore, "getItem").mockImplementation(async (key) => {
+    if (key === "topicCatalogs") {
+      await downloadTopic(getContext(phone), "french");
+    }
+    return values.get(key) ?? null;
+  });
+
+  const context = await phone.openApp();
+
+  expect(isTopicStored(context, "french")).toBe(true);
 });
 
 describe("after a change of the lesson language", () => {

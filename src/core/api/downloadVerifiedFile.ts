@@ -24,8 +24,11 @@ export async function downloadVerifiedFile(
         path: temporaryPath,
         signal,
         onProgress: (receivedByteCount) => {
-          restartTimeout();
-          onProgress?.(receivedByteCount);
+          // A native event can still be queued when the request times out.
+          if (!signal.aborted) {
+            restartTimeout();
+            onProgress?.(receivedByteCount);
+          }
         },
       }),
     );

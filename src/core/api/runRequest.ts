@@ -26,9 +26,16 @@ export async function runRequest<Result>(
       cancelTimeout = startTimeout();
     });
   } catch (error) {
-    throw controller.signal.aborted
-      ? new DownloadError("timeout", `No response in ${REQUEST_TIMEOUT_MS} ms`)
-      : new DownloadError("server", `The request failed: ${error}`);
+    if (controller.signal.aborted) {
+      throw new DownloadError(
+        "timeout",
+        `No response in ${REQUEST_TIMEOUT_MS} ms`,
+      );
+    }
+    // A body that is not valid JSON fails with SyntaxError.
+    const failure =
+      (error as Error).name === "SyntaxError" ? "invalid" : "server";
+    throw new DownloadError(failure, `The request failed: ${error}`);
   } finally {
     cancelTimeout();
   }

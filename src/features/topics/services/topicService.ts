@@ -22,7 +22,7 @@ import { downloadTopic, isTopicStored } from "./topicDownloads";
 import { isPackCurrent } from "./topicStatus";
 
 /** A newer pack is prefetched at this many unretired items, or fewer. */
-const PREFETCH_ITEM_COUNT = 7;
+const PREFETCH_THRESHOLD = 7;
 
 const isLoadedAtom = atom(false);
 const hasOpenSessionAtom = atom((get) => isSessionOpen(get(sessionAtom)));
@@ -53,8 +53,8 @@ export async function startTopicService(context: AppContext): Promise<void> {
 
 /**
  * Downloads the chosen topics whose pack is missing, is in another lesson language,
- * or is nearly used up and has a newer version. It never rejects, and does nothing
- * during a session, so that a ring has the database to itself.
+ * or is at PREFETCH_THRESHOLD and has a newer version. It never rejects, and starts no
+ * download during a session, so that an import does not delay the session's queries.
  */
 export async function syncTopics(context: AppContext): Promise<void> {
   const { store } = context;
@@ -71,7 +71,10 @@ export async function syncTopics(context: AppContext): Promise<void> {
       await refreshCatalog(context);
     }
     for (const topicId of topicIds) {
-      if (hasPackToDownload(context, topicId)) {
+      if (
+        !store.get(hasOpenSessionAtom) &&
+        hasPackToDownload(context, topicId)
+      ) {
         await downloadTopic(context, topicId);
       }
     }
@@ -85,7 +88,10 @@ async function loadTopicsOnce(context: AppContext): Promise<void> {
       selectStoredTopics(sqlDriver),
       loadCachedCatalogs(context),
     ]);
-    store.set(storedTopicsAtom, indexById(storedTopics));
+    // A download that completed in the meantime is newer than its row.
+    store.set(storedTopicsAtom, (downloaded) =>
+      indexById([...storedTopics, ...downloaded.values()]),
+    );
     store.set(isLoadedAtom, true);
   }
 }
@@ -96,7 +102,7 @@ async function findTopicIdsToCheck(context: AppContext): Promise<string[]> {
   for (const { topicId } of store.get(userTopicsAtom)) {
     if (
       !isTopicStored(context, topicId) ||
-      (await hasFewItemsLeft(context, topicId))
+      (await isPrefetchDue(context, topicId))
     ) {
       topicIds.push(topicId);
     }
@@ -105,17 +111,17 @@ async function findTopicIdsToCheck(context: AppContext): Promise<string[]> {
 }
 
 /** Reads a bounded number of rows, whatever the size of the pack. */
-async function hasFewItemsLeft(
+async function isPrefetchDue(
   { sqlDriver, store }: AppContext,
   topicId: string,
 ): Promise<boolean> {
   const candidates = await selectItemCandidates(sqlDriver, {
     topicIds: [topicId],
     difficulty: store.get(activeDifficultyAtom),
-    limit: PREFETCH_ITEM_COUNT + 1,
+    limit: PREFETCH_THRESHOLD + 1,
   });
   const unretired = candidates.filter(({ retiredAt }) => retiredAt === null);
-  return unretired.length <= PREFETCH_ITEM_COUNT;
+  return unretired.length <= PREFETCH_THRESHOLD;
 }
 
 function hasPackToDownload({ store }: AppContext, topicId: string): boolean {
