@@ -13,7 +13,7 @@ export type FixtureFault =
   /** Sends the first half of the body with status 200. */
   | { type: "truncate" };
 
-/** A stand-in for the public API on a loopback port, which can be told to fail. */
+/** A fake of the public API on a loopback port, with fault injection. */
 export class FixtureServer {
   /** One entry per topic and lesson language, with its items of every level. */
   packs: Pack[] = [];
@@ -68,10 +68,10 @@ export class FixtureServer {
       (pack) => getExplainLang(pack) === searchParams.get("explainLang"),
     );
     if (resource === "topics") {
-      return encodeJson({ topics: languagePacks.map(describeTopic) });
+      return encodeJson({ topics: languagePacks.map(buildCatalogTopic) });
     }
     if (resource === "packs" && id !== undefined) {
-      return describeVersions(
+      return encodeVersionList(
         this.packs.filter(({ topic }) => topic.id === id),
       );
     }
@@ -85,14 +85,14 @@ export class FixtureServer {
     }
     if (resource === "sounds") {
       return id === undefined
-        ? describeSounds(this.sounds)
+        ? encodeSoundList(this.sounds)
         : this.sounds.get(id);
     }
     return undefined;
   }
 }
 
-function describeTopic(pack: Pack) {
+function buildCatalogTopic(pack: Pack) {
   const itemCounts = DIFFICULTIES.map((level) => [
     level,
     selectLevel(pack, level).items.length,
@@ -100,7 +100,7 @@ function describeTopic(pack: Pack) {
   return { ...pack.topic, itemCounts: Object.fromEntries(itemCounts) };
 }
 
-function describeVersions(topicPacks: Pack[]): Buffer | undefined {
+function encodeVersionList(topicPacks: Pack[]): Buffer | undefined {
   const version = topicPacks[0]?.topic.packVersion;
   const packs = topicPacks.flatMap((pack) =>
     DIFFICULTIES.map((difficulty) => ({
@@ -116,7 +116,7 @@ function describeVersions(topicPacks: Pack[]): Buffer | undefined {
     : encodeJson({ versions: [{ version, publishedAt, packs }] });
 }
 
-function describeSounds(sounds: Map<string, Buffer>): Buffer {
+function encodeSoundList(sounds: Map<string, Buffer>): Buffer {
   return encodeJson({
     sounds: [...sounds].map(([id, bytes]) => ({
       id,

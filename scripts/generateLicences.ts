@@ -3,9 +3,14 @@
  * that Metro puts in a release bundle, and the fonts. The lock file's production
  * packages would also include React Native's build tools, which do not ship.
  */
-import { execFileSync } from "node:child_process";
-import { mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
+
+import {
+  buildReleaseBundle,
+  type Platform,
+  PLATFORMS,
+} from "./buildReleaseBundle";
 
 const OUTPUT_PATH = "src/generated/licences.json";
 const BUNDLE_DIRECTORY = "build/licences";
@@ -30,23 +35,11 @@ function readJson(filePath: string) {
   return JSON.parse(readFileSync(filePath, "utf8"));
 }
 
-function listBundledPackageDirectories(platform: string): string[] {
+function listBundledPackageDirectories(platform: Platform): string[] {
   const bundlePath = `${BUNDLE_DIRECTORY}/${platform}.js`;
-  execFileSync(process.execPath, [
-    "node_modules/react-native/cli.js",
-    "bundle",
-    `--platform=${platform}`,
-    "--dev=false",
-    "--minify=false",
-    "--entry-file=index.js",
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-  ]);
-  const sources: string[] = readJson(`${bundlePath}.map`).sources;
-  return sources.flatMap((source) => {
-    const relativePath = path.relative(".", source).replaceAll(path.sep, "/");
-    return PACKAGE_DIRECTORY.exec(relativePath)?.[0] ?? [];
-  });
+  return buildReleaseBundle(platform, bundlePath).flatMap(
+    (source) => PACKAGE_DIRECTORY.exec(source)?.[0] ?? [],
+  );
 }
 
 /** Separates the notice, so that works share one text, and unwraps the paragraphs. */
@@ -113,12 +106,11 @@ function findCommonText(works: Work[], licence: string): string {
   return commonText;
 }
 
-mkdirSync(BUNDLE_DIRECTORY, { recursive: true });
 const packageDirectories = new Set([
   ...Object.keys(readJson("package.json").dependencies).map(
     (name) => `node_modules/${name}`,
   ),
-  ...["android", "ios"].flatMap(listBundledPackageDirectories),
+  ...PLATFORMS.flatMap(listBundledPackageDirectories),
 ]);
 const worksByName = new Map(
   [...readFonts(), ...[...packageDirectories].sort().map(readPackage)].map(

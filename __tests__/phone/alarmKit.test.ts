@@ -1,11 +1,11 @@
 import { createHash } from "node:crypto";
 
+import { storedDigestsAtom } from "../../src/atoms/sleep";
 import {
   selectMode,
   selectSound,
   startSleep,
 } from "../../src/features/sleep/services/sleepActions";
-import { storedDigestsAtom } from "../../src/features/sleep/sleepAtoms";
 import { installApp } from "./runningApp";
 import {
   advanceTo,

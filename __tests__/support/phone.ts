@@ -58,6 +58,11 @@ export async function createUserPhone(
   return phone;
 }
 
+export function restartApp(phone: FakePhone) {
+  phone.forceQuit();
+  return phone.openApp();
+}
+
 export function getContext(phone: FakePhone) {
   if (phone.context === null) {
     throw new Error("The app's process is not running");

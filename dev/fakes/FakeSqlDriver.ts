@@ -5,7 +5,7 @@ import type {
   SqlStatement,
 } from "../../src/core/platform/dependencies";
 
-/** Real SQLite, through sql.js, that can be made to fail. */
+/** Real SQLite, through sql.js, with fault injection. */
 export class FakeSqlDriver implements SqlDriver {
   failure: "none" | "writes" | "all" = "none";
   statementCount = 0;

@@ -32,11 +32,11 @@ const CONTROL_GROUPS: Record<string, Record<string, Control>> = {
   Subscription: {
     Subscribed: (phone) => {
       phone.billing.subscribe();
-      return announceForeground(phone);
+      return emitForeground(phone);
     },
     Lapsed: (phone) => {
       phone.billing.lapse();
-      return announceForeground(phone);
+      return emitForeground(phone);
     },
   },
   "Next purchase": {
@@ -57,15 +57,15 @@ async function setPermission(
 ): Promise<void> {
   phone.permissions.willGrant = isGranted;
   await phone.permissions.requestAlarmPermissions();
-  await announceForeground(phone);
+  await emitForeground(phone);
 }
 
 /** The app rereads the OS and the store when the user comes back from them. */
-function announceForeground(phone: FakePhone): Promise<void> {
+function emitForeground(phone: FakePhone): Promise<void> {
   return phone.device.emit("enteredForeground");
 }
 
-function describePhone({
+function formatPhoneStatus({
   audioPlayer,
   clock,
   isOnline,
@@ -106,6 +106,6 @@ for (const [title, controls] of Object.entries(CONTROL_GROUPS)) {
 setInterval(() => {
   const phone = getPhone();
   document.getElementById("status")!.textContent = phone
-    ? describePhone(phone)
+    ? formatPhoneStatus(phone)
     : "Starting";
 }, STATUS_INTERVAL_MS);

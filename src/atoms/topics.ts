@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 
-import type { DownloadFailure } from "../core/api/downloadError";
+import type { DownloadState } from "../core/api/downloadError";
 import type { StoredTopic } from "../core/database/packTables";
 import { getStarterContent } from "../core/starterContent";
 import {
@@ -12,11 +12,6 @@ import {
 } from "../models/lesson";
 import { userSettingsAtom } from "./settings";
 import { limitsAtom } from "./subscription";
-
-export type TopicDownload =
-  /** progress is from 0 to 1. */
-  | { state: "downloading"; progress: number }
-  | { state: "failed"; failure: DownloadFailure };
 
 export type Catalogs = Partial<Record<LessonLanguage, CatalogTopic[]>>;
 
@@ -38,7 +33,7 @@ export const activeTopicIdsAtom = atom((get) =>
 export const storedTopicsAtom = atom(new Map<string, StoredTopic>());
 
 /** The running and the failed downloads, by topic id. */
-export const topicDownloadsAtom = atom(new Map<string, TopicDownload>());
+export const topicDownloadsAtom = atom(new Map<string, DownloadState>());
 
 /** The server's catalog in each lesson language, as last fetched. */
 export const fetchedCatalogsAtom = atom<Catalogs>({});

@@ -11,6 +11,18 @@ export type TopicField = Topic["field"];
 
 export const DIFFICULTIES = ["easy", "normal", "hard"] as const;
 
+/** In the order in which the app lists them. */
+export const TOPIC_FIELDS: TopicField[] = [
+  "languages",
+  "code",
+  "science",
+  "history",
+  "maths",
+  "business",
+  "arts",
+  "geography",
+];
+
 export const LESSON_LANGUAGES = ["en", "es", "fr"] as const;
 export type LessonLanguage = (typeof LESSON_LANGUAGES)[number];
 

@@ -19,7 +19,7 @@ test("a current database opens without a write", async () => {
   await expect(migrateDatabase(sqlDriver)).resolves.toBeUndefined();
 });
 
-test("a failed migration leaves no table behind", async () => {
+test("a failed migration is rolled back", async () => {
   const { sqlDriver } = await createPhone();
   await sqlDriver.executeBatch([{ sql: "CREATE TABLE dayRecords (id)" }]);
 

@@ -15,6 +15,7 @@ import {
   createUserPhone,
   getContext,
   getSession,
+  restartApp,
   solveSession,
 } from "../../support/phone";
 import { getAlarms, MAX_ALARMS, WORKDAYS } from "./alarmPhone";
@@ -36,8 +37,7 @@ describe("saveAlarm", () => {
     const { phone, context } = await createAlarmPhone();
 
     await saveAlarm(context, buildAlarmDraft({ label: "Work" }));
-    phone.forceQuit();
-    await phone.openApp();
+    await restartApp(phone);
 
     expect(getAlarms(phone)).toMatchObject([{ label: "Work", enabled: true }]);
   });
@@ -224,7 +224,7 @@ describe("a skipped occurrence", () => {
     expect(getFirstTriggerTime(phone)).toBe("2027-01-12T07:00");
   });
 
-  test("is forgotten after an edit of the time", async () => {
+  test("is cleared after an edit of the time", async () => {
     const { phone, context } = await skipMonday();
 
     const draft = buildAlarmDraft({ weekdays: WORKDAYS, hour: 8 });
@@ -233,7 +233,7 @@ describe("a skipped occurrence", () => {
     expect(getAlarms(phone)[0].skippedOccurrenceAt).toBeNull();
   });
 
-  test("is forgotten when the alarm is disabled", async () => {
+  test("is cleared when the alarm is disabled", async () => {
     const { phone, context } = await skipMonday();
 
     await saveAlarmEnabled(context, ALARM_ID, false);

@@ -7,7 +7,7 @@ import {
 } from "../../../src/features/alarms/services/alarmOccurrences";
 import { buildAlarm, EVERY_DAY } from "../../support/builders";
 
-function buildMoment(now: string, timeZone = "UTC") {
+function buildSnapshot(now: string, timeZone = "UTC") {
   const { getUtcOffsetMinutes } = new FakeClock(0, timeZone);
   return { nowMs: Date.parse(now), getUtcOffsetMinutes };
 }
@@ -20,8 +20,8 @@ function buildDailyAlarm(fields = {}) {
   });
 }
 
-function listDueTimes(alarm, moment) {
-  return listDueOccurrences([alarm], moment).map(({ instantMs }) =>
+function listDueTimes(alarm, snapshot) {
+  return listDueOccurrences([alarm], snapshot).map(({ instantMs }) =>
     toIsoString(instantMs).slice(0, 16),
   );
 }
@@ -30,7 +30,7 @@ describe("scheduleFromNow", () => {
   test("returns the same object when nothing changes", () => {
     const alarm = buildDailyAlarm();
 
-    expect(scheduleFromNow(alarm, buildMoment("2027-01-11T06:00Z"))).toBe(
+    expect(scheduleFromNow(alarm, buildSnapshot("2027-01-11T06:00Z"))).toBe(
       alarm,
     );
   });
@@ -38,25 +38,25 @@ describe("scheduleFromNow", () => {
   test.each([
     ["skipped", { skippedOccurrenceAt: "2027-01-11T07:00" }],
     ["last fired", { lastFiredAt: "2027-01-11T07:00:00.000Z" }],
-  ])("passes over the %s occurrence", (_name, fields) => {
+  ])("excludes the %s occurrence", (_name, fields) => {
     const alarm = scheduleFromNow(
       buildDailyAlarm(fields),
-      buildMoment("2027-01-11T06:00Z"),
+      buildSnapshot("2027-01-11T06:00Z"),
     );
 
     expect(alarm.nextOccurrenceAt).toBe("2027-01-12T07:00");
   });
 
   test("skips an occurrence that a DST gap shifts", () => {
-    const moment = buildMoment("2027-03-27T20:00Z", "Europe/Berlin");
+    const snapshot = buildSnapshot("2027-03-27T20:00Z", "Europe/Berlin");
     const alarm = scheduleFromNow(
       buildDailyAlarm({ hour: 2, minute: 30 }),
-      moment,
+      snapshot,
     );
 
     const skipped = { ...alarm, skippedOccurrenceAt: alarm.nextOccurrenceAt };
 
-    expect(scheduleFromNow(skipped, moment).nextOccurrenceAt).toBe(
+    expect(scheduleFromNow(skipped, snapshot).nextOccurrenceAt).toBe(
       "2027-03-29T02:30",
     );
   });
@@ -79,14 +79,14 @@ describe("listPendingOccurrences", () => {
 describe("listDueOccurrences", () => {
   test("includes an occurrence at its exact instant", () => {
     expect(
-      listDueTimes(buildDailyAlarm(), buildMoment("2027-01-11T07:00Z")),
+      listDueTimes(buildDailyAlarm(), buildSnapshot("2027-01-11T07:00Z")),
     ).toEqual(["2027-01-11T07:00"]);
   });
 
   test("lists a one-time alarm once, however late", () => {
     const alarm = buildAlarm({ nextOccurrenceAt: "2027-01-11T07:00" });
 
-    expect(listDueTimes(alarm, buildMoment("2027-01-14T08:00Z"))).toEqual([
+    expect(listDueTimes(alarm, buildSnapshot("2027-01-14T08:00Z"))).toEqual([
       "2027-01-11T07:00",
     ]);
   });
@@ -94,7 +94,7 @@ describe("listDueOccurrences", () => {
   test("lists every repetition but the skipped one", () => {
     const alarm = buildDailyAlarm({ skippedOccurrenceAt: "2027-01-12T07:00" });
 
-    expect(listDueTimes(alarm, buildMoment("2027-01-13T08:00Z"))).toEqual([
+    expect(listDueTimes(alarm, buildSnapshot("2027-01-13T08:00Z"))).toEqual([
       "2027-01-11T07:00",
       "2027-01-13T07:00",
     ]);
@@ -103,7 +103,7 @@ describe("listDueOccurrences", () => {
   test("reaches the latest repetition after years with no run", () => {
     const dueTimes = listDueTimes(
       buildDailyAlarm(),
-      buildMoment("2037-01-11T07:05Z"),
+      buildSnapshot("2037-01-11T07:05Z"),
     );
 
     expect(dueTimes.at(-1)).toBe("2037-01-11T07:00");

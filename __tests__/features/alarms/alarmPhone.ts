@@ -3,7 +3,6 @@ import { act, screen, userEvent } from "@testing-library/react-native";
 import type { FakePhone } from "../../../dev/fakes/FakePhone";
 import { alarmListAtom } from "../../../src/atoms/alarms";
 import type { RingCheck } from "../../../src/core/platform/permissions";
-import { MAX_ALARM_COUNT } from "../../../src/models/alarm";
 import { buildPack } from "../../support/builders";
 import { createUserPhone, getContext } from "../../support/phone";
 import { renderApp } from "../../support/renderApp";
@@ -19,10 +18,10 @@ afterEach(() => jest.useRealTimers());
 export const WORKDAYS = [1, 2, 3, 4, 5];
 
 /** One-time alarms from 08:00 to 08:49. */
-export const MAX_ALARMS = Array.from(
-  { length: MAX_ALARM_COUNT },
-  (_, minute) => ({ hour: 8, minute }),
-);
+export const MAX_ALARMS = Array.from({ length: 50 }, (_, minute) => ({
+  hour: 8,
+  minute,
+}));
 
 export const TWO_PACKS = [
   buildPack(),

@@ -1,11 +1,11 @@
 import { buildAlarmDraft } from "../../../dev/seedUser";
 import {
-  assertAlarmFits,
+  assertCanAddAlarm,
   parseAlarmDraft,
 } from "../../../src/features/alarms/services/alarmValidation";
 import { buildAlarm } from "../../support/builders";
 
-describe("assertAlarmFits", () => {
+describe("assertCanAddAlarm", () => {
   test.each([
     ["both are one-time", [], []],
     ["they share one weekday", [1, 2], [2, 3]],
@@ -13,7 +13,7 @@ describe("assertAlarmFits", () => {
     const existingAlarm = buildAlarm({ weekdays: existingWeekdays });
 
     expect(() =>
-      assertAlarmFits(buildAlarmDraft({ weekdays }), [existingAlarm]),
+      assertCanAddAlarm(buildAlarmDraft({ weekdays }), [existingAlarm]),
     ).toThrow(expect.objectContaining({ existingAlarm }));
   });
 
@@ -24,7 +24,9 @@ describe("assertAlarmFits", () => {
     ["another hour", { weekdays: [1], hour: 19 }],
   ])("accepts %s beside a Monday alarm", (_name, fields) => {
     expect(() =>
-      assertAlarmFits(buildAlarmDraft(fields), [buildAlarm({ weekdays: [1] })]),
+      assertCanAddAlarm(buildAlarmDraft(fields), [
+        buildAlarm({ weekdays: [1] }),
+      ]),
     ).not.toThrow();
   });
 
@@ -33,7 +35,7 @@ describe("assertAlarmFits", () => {
     const enabled = buildAlarm({ id: "on", weekdays: [2] });
 
     expect(() =>
-      assertAlarmFits(buildAlarmDraft({ weekdays: [1, 2] }), [
+      assertCanAddAlarm(buildAlarmDraft({ weekdays: [1, 2] }), [
         disabled,
         enabled,
       ]),

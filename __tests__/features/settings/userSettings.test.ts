@@ -11,6 +11,7 @@ import {
   createUserPhone,
   getContext,
   getPlayingSources,
+  restartApp,
 } from "../../support/phone";
 
 const CUSTOM_SETTINGS: UserSettings = {
@@ -36,8 +37,7 @@ it("keeps the settings across a relaunch", async () => {
   const phone = await createUserPhone();
   await updateUserSettings(getContext(phone), CUSTOM_SETTINGS);
 
-  phone.forceQuit();
-  await phone.openApp();
+  await restartApp(phone);
 
   expect(getSettings(phone)).toEqual(CUSTOM_SETTINGS);
 });

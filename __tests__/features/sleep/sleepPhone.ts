@@ -1,16 +1,16 @@
 import type { FakePhone } from "../../../dev/fakes/FakePhone";
 import type { UserSeed } from "../../../dev/seedUser";
+import { sleepPlaybackAtom } from "../../../src/atoms/sleep";
 import {
   selectMode,
   selectSound,
   startSleep,
 } from "../../../src/features/sleep/services/sleepActions";
-import { sleepPlaybackAtom } from "../../../src/features/sleep/sleepAtoms";
 import {
   SLEEP_SOUND_IDS,
   type SleepMode,
   type SleepSoundId,
-} from "../../../src/features/sleep/sleepModel";
+} from "../../../src/models/sleep";
 import {
   createUserPhone,
   getContext,

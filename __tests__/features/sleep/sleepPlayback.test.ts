@@ -1,3 +1,4 @@
+import { sleepSelectionAtom } from "../../../src/atoms/sleep";
 import { paywallRequestAtom } from "../../../src/atoms/subscription";
 import { DAY_MS, MINUTE_MS } from "../../../src/core/time/durations";
 import {
@@ -5,7 +6,6 @@ import {
   startSleep,
 } from "../../../src/features/sleep/services/sleepActions";
 import { stopSleep } from "../../../src/features/sleep/services/sleepPlayer";
-import { sleepSelectionAtom } from "../../../src/features/sleep/sleepAtoms";
 import { DEFAULT_RING_SOUND } from "../../../src/models/alarm";
 import { advanceTo, solveSession } from "../../support/phone";
 import {
@@ -128,10 +128,8 @@ describe("the notification", () => {
 
     await phone.device.emit("sleepStopPressed");
 
-    expect([listAudibleSounds(phone), phone.notifier.sleep]).toEqual([
-      [],
-      null,
-    ]);
+    expect(listAudibleSounds(phone)).toEqual([]);
+    expect(phone.notifier.sleep).toBeNull();
   });
 
   it("does not keep the sound from playing when the OS refuses it", async () => {
@@ -184,10 +182,8 @@ describe("a relaunch", () => {
 
     await phone.openApp();
 
-    expect([getSleepState(phone), listAudibleSounds(phone)]).toEqual([
-      "stopped",
-      [],
-    ]);
+    expect(getSleepState(phone)).toBe("stopped");
+    expect(listAudibleSounds(phone)).toEqual([]);
   });
 
   it("keeps the selected sound and timer", async () => {
@@ -211,9 +207,7 @@ describe("a free user", () => {
     await startSleep(context);
 
     expect(context.store.get(paywallRequestAtom)?.feature).toBe("sleep");
-    expect([listAudibleSounds(phone), phone.fileStore.files.size]).toEqual([
-      [],
-      0,
-    ]);
+    expect(listAudibleSounds(phone)).toEqual([]);
+    expect(phone.fileStore.files.size).toBe(0);
   });
 });

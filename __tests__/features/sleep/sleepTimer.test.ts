@@ -36,22 +36,28 @@ describe("a fixed timer", () => {
 
       await phone.clock.advanceBy(durationMs);
 
-      expect([getSleepState(phone), getVolume(phone)]).toEqual([
-        "fading",
-        SLEEP_VOLUME,
-      ]);
+      expect(getSleepState(phone)).toBe("fading");
+      expect(getVolume(phone)).toBe(SLEEP_VOLUME);
     },
   );
 
-  it("is at half volume at 15:05 and stopped at 15:10 with the phone locked", async () => {
+  it("is at half volume at 15:05 with the phone locked", async () => {
     const { phone } = await createSleepPhone();
     await playSleepSound(phone, "rain");
     await phone.leaveApp();
 
     await advanceTo(phone, "2027-01-11T06:15:05Z");
+
     expect(getVolume(phone)).toBeCloseTo(SLEEP_VOLUME / 2);
+  });
+
+  it("is stopped at 15:10 with the phone locked", async () => {
+    const { phone } = await createSleepPhone();
+    await playSleepSound(phone, "rain");
+    await phone.leaveApp();
 
     await advanceTo(phone, "2027-01-11T06:15:10Z");
+
     expect(listAudibleSounds(phone)).toEqual([]);
     expect(phone.notifier.sleep).toBeNull();
   });
@@ -128,10 +134,8 @@ describe("the until-alarm timer", () => {
 
     await advanceTo(phone, "2027-01-11T13:59:59Z");
 
-    expect([listAudibleSounds(phone), getVolume(phone)]).toEqual([
-      ["ocean"],
-      SLEEP_VOLUME,
-    ]);
+    expect(listAudibleSounds(phone)).toEqual(["ocean"]);
+    expect(getVolume(phone)).toBe(SLEEP_VOLUME);
   });
 
   it("follows an edit of the alarm", async () => {

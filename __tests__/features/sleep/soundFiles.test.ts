@@ -2,16 +2,16 @@ import { waitFor } from "@testing-library/react-native";
 
 import type { FakePhone } from "../../../dev/fakes/FakePhone";
 import type { FixtureFault, FixtureServer } from "../../../dev/FixtureServer";
+import {
+  soundDownloadsAtom,
+  storedDigestsAtom,
+} from "../../../src/atoms/sleep";
 import { REQUEST_TIMEOUT_MS } from "../../../src/core/api/runRequest";
 import {
   selectSound,
   startSleep,
 } from "../../../src/features/sleep/services/sleepActions";
 import { checkForSoundUpdates } from "../../../src/features/sleep/services/soundFiles";
-import {
-  soundDownloadsAtom,
-  storedDigestsAtom,
-} from "../../../src/features/sleep/sleepAtoms";
 import { getContext } from "../../support/phone";
 import {
   createSleepPhone,
@@ -47,10 +47,8 @@ it("downloads once when Play is pressed during the download", async () => {
 
   await Promise.all([selectSound(context, "rain"), startSleep(context)]);
 
-  expect([listAudibleSounds(phone), countDownloads(server)]).toEqual([
-    ["rain"],
-    1,
-  ]);
+  expect(listAudibleSounds(phone)).toEqual(["rain"]);
+  expect(countDownloads(server)).toBe(1);
 });
 
 it("downloads a missing file again", async () => {
@@ -99,10 +97,8 @@ it.each<[FixtureFault, string]>([
     state: "failed",
     failure,
   });
-  expect([listAudibleSounds(phone), phone.fileStore.files.size]).toEqual([
-    [],
-    0,
-  ]);
+  expect(listAudibleSounds(phone)).toEqual([]);
+  expect(phone.fileStore.files.size).toBe(0);
 });
 
 it("fails a stalled download after the timeout", async () => {
@@ -150,10 +146,8 @@ describe("a sound that staff replaced", () => {
 
     await startSleep(context);
 
-    expect([listAudibleSounds(phone), phone.fileStore.files.size]).toEqual([
-      ["new rain"],
-      1,
-    ]);
+    expect(listAudibleSounds(phone)).toEqual(["new rain"]);
+    expect(phone.fileStore.files.size).toBe(1);
   });
 
   it("plays in its stored version when the update fails", async () => {

@@ -4,8 +4,13 @@ import { updateUserSettings } from "../../../src/features/settings/services/user
 import { refreshCatalog } from "../../../src/features/topics/services/topicCatalog";
 import type { TopicField } from "../../../src/models/lesson";
 import { buildPack } from "../../support/builders";
-import { createPhone, createUserPhone, getContext } from "../../support/phone";
-import { createTopicPhone, restartApp, SPANISH } from "./topicPhone";
+import {
+  createPhone,
+  createUserPhone,
+  getContext,
+  restartApp,
+} from "../../support/phone";
+import { createTopicPhone, SPANISH } from "./topicPhone";
 
 const CHESS = buildPack({ id: "chess", title: "Chess", field: "maths" });
 

@@ -30,7 +30,7 @@ describe("a successful download", () => {
     expect(await readStoredItems(phone, "french")).toEqual(FRENCH.items);
   });
 
-  it("leaves no file behind", async () => {
+  it("deletes its temporary files", async () => {
     const { phone, context } = await createTopicPhone();
 
     await downloadTopic(context, "french");
@@ -140,6 +140,29 @@ describe("a failed download", () => {
       failure: "invalid",
     });
     expect(phone.fileStore.files.size).toBe(0);
+  });
+
+  it("rejects a valid pack whose SHA-256 is not the published one", async () => {
+    const { phone, context } = await createTopicPhone();
+    const { fileStore } = phone;
+    const downloadFile = fileStore.downloadFile.bind(fileStore);
+    jest
+      .spyOn(fileStore, "downloadFile")
+      .mockImplementation(async (request) => {
+        const status = await downloadFile(request);
+        const json = await fileStore.readText(request.path);
+        fileStore.files.set(
+          request.path,
+          Buffer.from(json.replace("meaning 1", "meaning 0")),
+        );
+        return status;
+      });
+
+    await downloadTopic(context, "french");
+
+    expect(getDownload(context, "french")).toMatchObject({
+      failure: "invalid",
+    });
   });
 
   it("times out after 15 s", async () => {

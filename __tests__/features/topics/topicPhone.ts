@@ -47,11 +47,6 @@ export async function readChosenTopicIds(phone: FakePhone) {
   return userTopics.map(({ topicId }) => topicId);
 }
 
-export function restartApp(phone: FakePhone) {
-  phone.forceQuit();
-  return phone.openApp();
-}
-
 /** Waits for the request that a topic list sends when it mounts. */
 export function waitForCachedCatalog({ keyValueStore }: FakePhone) {
   return waitFor(() =>

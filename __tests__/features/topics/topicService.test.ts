@@ -12,13 +12,13 @@ import {
   advanceTo,
   getContext,
   getSession,
+  restartApp,
   solveSession,
 } from "../../support/phone";
 import {
   createTopicPhone,
   FRENCH,
   readStoredItems,
-  restartApp,
   SPANISH,
 } from "./topicPhone";
 

@@ -1,6 +1,6 @@
 import {
   getTopicStatus,
-  type TopicFacts,
+  type TopicStatusInput,
 } from "../../../src/features/topics/services/topicStatus";
 import { buildTopic } from "../../support/builders";
 
@@ -9,7 +9,7 @@ const catalogTopic = {
   itemCounts: { easy: 30, normal: 20, hard: 10 },
 };
 
-const READY_FACTS: TopicFacts = {
+const READY_INPUT: TopicStatusInput = {
   isChosen: true,
   isReadOnly: false,
   catalogTopic,
@@ -20,7 +20,7 @@ const READY_FACTS: TopicFacts = {
   difficulty: "normal",
 };
 
-it.each<[string, string, Partial<TopicFacts>]>([
+it.each<[string, string, Partial<TopicStatusInput>]>([
   ["missing", "it is chosen but not stored", { storedTopic: undefined }],
   ["outdated", "it is stored in another language", { explainLang: "fr" }],
   [
@@ -38,12 +38,12 @@ it.each<[string, string, Partial<TopicFacts>]>([
     "it is complete and has a newer version",
     { unretiredCount: 0, catalogTopic: { ...catalogTopic, packVersion: 2 } },
   ],
-])("is %s when %s", (state, _, facts) => {
-  expect(getTopicStatus({ ...READY_FACTS, ...facts }).state).toBe(state);
+])("is %s when %s", (state, _, input) => {
+  expect(getTopicStatus({ ...READY_INPUT, ...input }).state).toBe(state);
 });
 
 it("counts an offered topic's items at the user's level", () => {
-  const facts = { ...READY_FACTS, isChosen: false, storedTopic: undefined };
+  const input = { ...READY_INPUT, isChosen: false, storedTopic: undefined };
 
-  expect(getTopicStatus(facts)).toEqual({ state: "offered", itemCount: 20 });
+  expect(getTopicStatus(input)).toEqual({ state: "offered", itemCount: 20 });
 });

@@ -7,13 +7,12 @@ import {
   removeTopic,
   replaceFirstTopic,
 } from "../../../src/features/topics/services/userTopics";
-import { getSession } from "../../support/phone";
+import { getSession, restartApp } from "../../support/phone";
 import {
   createTopicPhone,
   FRENCH,
   PYTHON,
   readChosenTopicIds,
-  restartApp,
   SPANISH,
 } from "./topicPhone";
 

@@ -8,6 +8,11 @@ export type DownloadFailure =
   /** The phone could not store it. */
   | "storage";
 
+export type DownloadState =
+  /** progress is from 0 to 1. */
+  | { state: "downloading"; progress: number }
+  | { state: "failed"; failure: DownloadFailure };
+
 export class DownloadError extends Error {
   readonly failure: DownloadFailure;
 

@@ -6,20 +6,8 @@ import {
   type LessonItem,
   type Pack,
   type Question,
-  type TopicField,
+  TOPIC_FIELDS,
 } from "../../models/lesson";
-
-/** In the order in which the app lists them. */
-export const TOPIC_FIELDS: TopicField[] = [
-  "languages",
-  "code",
-  "science",
-  "history",
-  "maths",
-  "business",
-  "arts",
-  "geography",
-];
 
 const optionalTextSchema = v.nullable(v.string());
 const textListSchema = v.array(v.string());

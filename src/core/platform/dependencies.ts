@@ -139,7 +139,7 @@ export interface Device {
   vibrateOnce(): void;
 }
 
-/** Everything that an entry point hands to the app. */
+/** Everything that an entry point injects into the app. */
 export interface AppDependencies {
   apiBaseUrl: string;
   audioPlayer: AudioPlayer;

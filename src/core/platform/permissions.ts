@@ -9,7 +9,7 @@ export type RingCheckId =
 
 export interface RingCheck {
   id: RingCheckId;
-  /** "blocked" stops the ring. "warning" may, or the OS does not tell. */
+  /** "blocked" stops the ring. "warning" may, or the OS does not report the state. */
   status: "ok" | "warning" | "blocked";
 }
 

@@ -4,7 +4,7 @@ import type { AppContext } from "../../../core/appContext";
 import { toIsoString } from "../../../core/time/localTime";
 import type { Alarm, AlarmDraft } from "../../../models/alarm";
 import { getKeptExclusions } from "./alarmOccurrences";
-import { assertAlarmFits, parseAlarmDraft } from "./alarmValidation";
+import { assertCanAddAlarm, parseAlarmDraft } from "./alarmValidation";
 import { editAlarms } from "./editAlarms";
 
 // Every action commits its change before it updates the atoms, and rejects if it cannot.
@@ -81,6 +81,6 @@ function updateAlarm(
 
 function putAlarm(alarms: Alarm[], alarm: Alarm): Alarm[] {
   const otherAlarms = alarms.filter(({ id }) => id !== alarm.id);
-  assertAlarmFits(alarm, otherAlarms);
+  assertCanAddAlarm(alarm, otherAlarms);
   return [...otherAlarms, alarm];
 }

@@ -9,7 +9,7 @@ import { getNextOccurrence } from "../../../core/time/occurrence";
 import type { Alarm, AlarmSchedule } from "../../../models/alarm";
 
 /** The current instant and time zone, fixed for one computation. */
-export interface Moment {
+export interface ClockSnapshot {
   nowMs: number;
   getUtcOffsetMinutes: GetUtcOffsetMinutes;
 }
@@ -25,7 +25,7 @@ type Exclusions = Pick<Alarm, "skippedOccurrenceAt" | "lastFiredAt">;
 /** Limits the search for past occurrences to the latest one on every weekday. */
 const MAX_LOOKBACK_MS = 8 * DAY_MS;
 
-/** Like getNextOccurrence, but passes over the skipped and the last fired one. */
+/** Like getNextOccurrence, but excludes the skipped and the last fired one. */
 export function getNextRingTime(
   alarm: AlarmSchedule & Exclusions,
   afterMs: number,
@@ -80,7 +80,7 @@ export function listPendingOccurrences(
 /** Returns the unconsumed occurrences up to nowMs, oldest first. */
 export function listDueOccurrences(
   alarms: Alarm[],
-  { nowMs, getUtcOffsetMinutes }: Moment,
+  { nowMs, getUtcOffsetMinutes }: ClockSnapshot,
 ): Occurrence[] {
   const occurrences = listPendingOccurrences(
     alarms,
@@ -102,12 +102,12 @@ export function listDueOccurrences(
 }
 
 /**
- * Points nextOccurrenceAt at the first ring after nowMs, and forgets a skip that
+ * Points nextOccurrenceAt at the first ring after nowMs, and clears a skip that
  * has passed. Returns the same object if nothing changes.
  */
 export function scheduleFromNow(
   alarm: Alarm,
-  { nowMs, getUtcOffsetMinutes }: Moment,
+  { nowMs, getUtcOffsetMinutes }: ClockSnapshot,
 ): Alarm {
   const nextOccurrenceAt = alarm.enabled
     ? toLocalDateTime(
@@ -148,10 +148,14 @@ export function compareOccurrences(
 function listRingTimes(
   alarm: Alarm,
   afterMs: number,
-  moment: Moment,
+  snapshot: ClockSnapshot,
 ): number[] {
-  const instantMs = getNextRingTime(alarm, afterMs, moment.getUtcOffsetMinutes);
-  return instantMs > moment.nowMs
+  const instantMs = getNextRingTime(
+    alarm,
+    afterMs,
+    snapshot.getUtcOffsetMinutes,
+  );
+  return instantMs > snapshot.nowMs
     ? []
-    : [instantMs, ...listRingTimes(alarm, instantMs, moment)];
+    : [instantMs, ...listRingTimes(alarm, instantMs, snapshot)];
 }

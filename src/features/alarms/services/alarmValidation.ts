@@ -54,7 +54,7 @@ export function parseAlarmDraft(draft: AlarmDraft): AlarmDraft {
 }
 
 /** Throws AlarmLimitError or DuplicateAlarmError. */
-export function assertAlarmFits(
+export function assertCanAddAlarm(
   schedule: AlarmSchedule,
   otherAlarms: Alarm[],
 ): void {

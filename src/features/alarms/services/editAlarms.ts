@@ -42,13 +42,13 @@ export async function commitAlarmEdit(
   otherStatements: SqlStatement[] = [],
 ): Promise<void> {
   const { clock, store } = context;
-  const moment = {
+  const snapshot = {
     nowMs: clock.getNowMs(),
     getUtcOffsetMinutes: clock.getUtcOffsetMinutes,
   };
   const previousAlarms = store.get(alarmListAtom);
   // An occurrence that waits for a lesson is still due, and must stay pending.
-  const dueOccurrences = listDueOccurrences(previousAlarms, moment);
+  const dueOccurrences = listDueOccurrences(previousAlarms, snapshot);
   const isStillDue = ({ id, enabled, nextOccurrenceAt }: Alarm) =>
     enabled &&
     nextOccurrenceAt !== null &&
@@ -56,7 +56,7 @@ export async function commitAlarmEdit(
   const alarms = edit(previousAlarms).map((alarm) =>
     previousAlarms.includes(alarm) || isStillDue(alarm)
       ? alarm
-      : scheduleFromNow(alarm, moment),
+      : scheduleFromNow(alarm, snapshot),
   );
   await commitStatements(context, [
     ...buildAlarmChangeStatements(previousAlarms, alarms),

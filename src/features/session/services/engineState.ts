@@ -3,7 +3,7 @@ import type { Alarm } from "../../../models/alarm";
 import type { EntitlementLimits } from "../../../models/entitlement";
 import type { AlarmSession } from "../../../models/session";
 import type {
-  Moment,
+  ClockSnapshot,
   Occurrence,
 } from "../../alarms/services/alarmOccurrences";
 import type { RingSchedule } from "./ringSchedule";
@@ -16,7 +16,7 @@ export interface EngineState {
 }
 
 /** The facts outside EngineState, fixed for one reconciliation. */
-export interface EngineEnvironment extends Moment {
+export interface EngineEnvironment extends ClockSnapshot {
   limits: EntitlementLimits;
   schedulerKind: SchedulerKind;
 }

@@ -5,8 +5,8 @@ import {
   isSessionOpen,
 } from "../../../models/session";
 import {
+  type ClockSnapshot,
   listPendingOccurrences,
-  type Moment,
 } from "../../alarms/services/alarmOccurrences";
 import type { EngineState } from "./engineState";
 import {
@@ -18,7 +18,7 @@ import {
 /** Returns the next instant at which the clock alone changes the state, or Infinity. */
 export function getNextDeadline(
   { alarms, session, testAlarmMs }: EngineState,
-  { nowMs, getUtcOffsetMinutes }: Moment,
+  { nowMs, getUtcOffsetMinutes }: ClockSnapshot,
 ): number {
   const deadlines = listPendingOccurrences(alarms, getUtcOffsetMinutes).map(
     ({ instantMs }) =>

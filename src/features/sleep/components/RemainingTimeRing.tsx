@@ -6,6 +6,11 @@ import { CircularProgress } from "react-native-circular-progress";
 import { useTheme } from "react-native-paper";
 
 import { alarmListAtom } from "../../../atoms/alarms";
+import {
+  sleepPlaybackAtom,
+  sleepSelectionAtom,
+  startRequestAtom,
+} from "../../../atoms/sleep";
 import { AppText } from "../../../components/AppText";
 import { Overline } from "../../../components/Overline";
 import { useAppContext } from "../../../core/appContext";
@@ -14,11 +19,6 @@ import { padTwoDigits } from "../../../core/time/timeFormat";
 import { useNowMs } from "../../../core/time/useNowMs";
 import { DISPLAY_FONT_SCALE_LIMIT } from "../../../theme/tokens";
 import { getSleepTimer } from "../services/sleepTimer";
-import {
-  sleepPlaybackAtom,
-  sleepSelectionAtom,
-  startRequestAtom,
-} from "../sleepAtoms";
 
 const MIN_SIZE = 148;
 const MAX_SIZE = 240;

@@ -2,12 +2,12 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { isSleepActiveAtom } from "../../../atoms/sleep";
 import { ActionButton } from "../../../components/ActionButton";
 import { useAppContext } from "../../../core/appContext";
 import { SPACE } from "../../../theme/tokens";
 import { startSleep } from "../services/sleepActions";
 import { stopSleep } from "../services/sleepPlayer";
-import { isSleepActiveAtom } from "../sleepAtoms";
 import { SleepNotice } from "./SleepNotice";
 import { TimerPicker } from "./TimerPicker";
 

@@ -1,14 +1,14 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { useAppContext } from "../../../core/appContext";
-import { useNextAlarmText } from "../hooks/useNextAlarmText";
-import { selectSound } from "../services/sleepActions";
 import {
   hasPlaybackFailedAtom,
   sleepSelectionAtom,
   soundDownloadsAtom,
-} from "../sleepAtoms";
+} from "../../../atoms/sleep";
+import { useAppContext } from "../../../core/appContext";
+import { useNextAlarmText } from "../hooks/useNextAlarmText";
+import { selectSound } from "../services/sleepActions";
 import { NoticeRow } from "./NoticeRow";
 
 /** The most urgent fact about the selected sound or timer, if there is one. */

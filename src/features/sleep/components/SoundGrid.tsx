@@ -2,16 +2,16 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { limitsAtom } from "../../../atoms/subscription";
-import { useAppContext } from "../../../core/appContext";
-import { SPACE } from "../../../theme/tokens";
-import { selectSound } from "../services/sleepActions";
 import {
   sleepSelectionAtom,
   soundDownloadsAtom,
   storedDigestsAtom,
-} from "../sleepAtoms";
-import { SLEEP_SOUND_IDS } from "../sleepModel";
+} from "../../../atoms/sleep";
+import { limitsAtom } from "../../../atoms/subscription";
+import { useAppContext } from "../../../core/appContext";
+import { SLEEP_SOUND_IDS } from "../../../models/sleep";
+import { SPACE } from "../../../theme/tokens";
+import { selectSound } from "../services/sleepActions";
 import { SoundTile } from "./SoundTile";
 
 /** In dp at a font scale of 1. Below it, a name would break inside a word. */

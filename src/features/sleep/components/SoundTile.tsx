@@ -8,13 +8,13 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import { AppIcon, type IconName } from "../../../components/AppIcon";
 import { AppText } from "../../../components/AppText";
 import { Touchable } from "../../../components/Touchable";
+import type { SleepSoundId } from "../../../models/sleep";
 import {
   ON_IMAGE_COLOR,
   ON_IMAGE_OVERLAY_COLOR,
   SLEEP_SOUND_GRADIENTS,
 } from "../../../theme/palette";
 import { RADIUS, SPACE } from "../../../theme/tokens";
-import type { SleepSoundId } from "../sleepModel";
 
 type SoundStatus = "locked" | "remote" | "downloading" | "failed" | "stored";
 

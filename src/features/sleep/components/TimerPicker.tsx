@@ -4,16 +4,16 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
+import { sleepSelectionAtom } from "../../../atoms/sleep";
 import { AppIcon } from "../../../components/AppIcon";
 import { AppText } from "../../../components/AppText";
 import { OptionSheet } from "../../../components/OptionSheet";
 import { Touchable } from "../../../components/Touchable";
 import { useAppContext } from "../../../core/appContext";
+import { SLEEP_MODES } from "../../../models/sleep";
 import { RADIUS, SIZE, SPACE } from "../../../theme/tokens";
 import { useNextAlarmText } from "../hooks/useNextAlarmText";
 import { selectMode } from "../services/sleepActions";
-import { sleepSelectionAtom } from "../sleepAtoms";
-import { SLEEP_MODES } from "../sleepModel";
 
 export function TimerPicker() {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
+import { isSleepActiveAtom } from "../../../atoms/sleep";
 import { limitsAtom, paywallRequestAtom } from "../../../atoms/subscription";
 import { ActionButton } from "../../../components/ActionButton";
 import { ScreenLayout } from "../../../components/ScreenLayout";
@@ -15,7 +16,6 @@ import { SleepOffer } from "../components/SleepOffer";
 import { SoundGrid } from "../components/SoundGrid";
 import { VolumeSlider } from "../components/VolumeSlider";
 import { checkForSoundUpdates } from "../services/soundFiles";
-import { isSleepActiveAtom } from "../sleepAtoms";
 
 /** In dp at a font scale of 1. Below it, fixed controls would cover most of the screen. */
 const MIN_FOOTER_LAYOUT_HEIGHT = 520;

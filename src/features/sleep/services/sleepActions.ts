@@ -1,21 +1,21 @@
 import * as v from "valibot";
 
 import { sessionAtom } from "../../../atoms/alarms";
+import { isSleepActiveAtom, sleepSelectionAtom } from "../../../atoms/sleep";
 import { limitsAtom, paywallRequestAtom } from "../../../atoms/subscription";
 import type { AppContext } from "../../../core/appContext";
 import { runReported } from "../../../core/runReported";
 import { showSaveError } from "../../../core/showSaveError";
 import { readStoredValue, writeStoredValue } from "../../../core/storedValue";
 import { isSessionOpen } from "../../../models/session";
-import { updateUserSettings } from "../../settings/services/userSettings";
-import { isSleepActiveAtom, sleepSelectionAtom } from "../sleepAtoms";
 import {
   SLEEP_MODES,
   SLEEP_SOUND_IDS,
   type SleepMode,
   type SleepSelection,
   type SleepSoundId,
-} from "../sleepModel";
+} from "../../../models/sleep";
+import { updateUserSettings } from "../../settings/services/userSettings";
 import { playSound, restartSleepTimer } from "./sleepPlayer";
 import { prepareSoundFile } from "./soundFiles";
 

@@ -6,7 +6,7 @@ import type { NotificationText } from "../../../core/platform/dependencies";
 import { runReported } from "../../../core/runReported";
 import { toTimeOfDay } from "../../../core/time/localTime";
 import { formatTimeOfDay } from "../../../core/time/timeFormat";
-import type { SleepSoundId } from "../sleepModel";
+import type { SleepSoundId } from "../../../models/sleep";
 import type { SleepTimer } from "./sleepTimer";
 
 const shownTextAtom = atom<NotificationText | null>(null);

@@ -2,19 +2,19 @@ import { atom } from "jotai";
 
 import { alarmListAtom } from "../../../atoms/alarms";
 import { userSettingsAtom } from "../../../atoms/settings";
+import {
+  hasPlaybackFailedAtom,
+  sleepPlaybackAtom,
+  sleepSelectionAtom,
+  startRequestAtom,
+} from "../../../atoms/sleep";
 import type { AppContext } from "../../../core/appContext";
 import type {
   Playback,
   Unsubscribe,
 } from "../../../core/platform/dependencies";
 import { toIsoString } from "../../../core/time/localTime";
-import {
-  hasPlaybackFailedAtom,
-  sleepPlaybackAtom,
-  sleepSelectionAtom,
-  startRequestAtom,
-} from "../sleepAtoms";
-import type { SleepSoundId } from "../sleepModel";
+import type { SleepSoundId } from "../../../models/sleep";
 import {
   hideSleepNotification,
   showSleepNotification,
@@ -28,7 +28,7 @@ const FADE_STEP_MS = 100;
 interface Player {
   soundId: SleepSoundId;
   output: Playback;
-  /** Only falls until the timer restarts, even if the clock moves back. */
+  /** Never increases until the timer restarts, even if the clock moves back. */
   fadeGain: number;
   cancelUpdate: Unsubscribe | null;
 }
@@ -82,7 +82,10 @@ export function stopSleep(context: AppContext): void {
   store.set(startRequestAtom, null);
   if (player !== null) {
     store.set(playerAtom, null);
-    store.set(sleepPlaybackAtom, (last) => ({ ...last, state: "stopped" }));
+    store.set(sleepPlaybackAtom, (playback) => ({
+      ...playback,
+      state: "stopped",
+    }));
     player.cancelUpdate?.();
     void hideSleepNotification(context);
     player.output.stop();
@@ -105,7 +108,7 @@ export function restartSleepTimer(context: AppContext): void {
   }
 }
 
-/** Brings the volume, the state and the notification in line with the clock. */
+/** Synchronizes the volume, the state and the notification with the clock. */
 export function updatePlayback(context: AppContext): void {
   const { clock, store } = context;
   const player = store.get(playerAtom);

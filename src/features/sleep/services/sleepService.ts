@@ -5,7 +5,7 @@ import { runReported } from "../../../core/runReported";
 import { isSessionOpen } from "../../../models/session";
 import { loadSleepSelection } from "./sleepActions";
 import { stopSleep, updatePlayback } from "./sleepPlayer";
-import { loadStoredSounds } from "./soundFiles";
+import { loadStoredSounds } from "./storedSounds";
 
 /**
  * Connects sleep playback to the alarms and the OS. A lapse of Pro is not among its

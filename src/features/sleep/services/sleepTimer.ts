@@ -1,8 +1,8 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../../../core/time/durations";
 import type { GetUtcOffsetMinutes } from "../../../core/time/localTime";
 import type { Alarm } from "../../../models/alarm";
+import type { SleepMode } from "../../../models/sleep";
 import { listPendingOccurrences } from "../../alarms/services/alarmOccurrences";
-import type { SleepMode } from "../sleepModel";
 
 const FADE_DURATION_MS = 10 * SECOND_MS;
 const DURATIONS_MS = { "15m": 15 * MINUTE_MS, "60m": HOUR_MS };
@@ -30,7 +30,7 @@ export function getSleepTimer(
     : getSleepTimer("60m", startedAtMs, alarms, getUtcOffsetMinutes);
 }
 
-/** Falls linearly from 1 at endMs to 0 after FADE_DURATION_MS. */
+/** Decreases linearly from 1 at endMs to 0 after FADE_DURATION_MS. */
 export function getFadeGain(endMs: number, nowMs: number): number {
   return Math.min(Math.max(1 - (nowMs - endMs) / FADE_DURATION_MS, 0), 1);
 }

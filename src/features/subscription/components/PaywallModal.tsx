@@ -4,8 +4,10 @@ import { StyleSheet } from "react-native";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { paywallRequestAtom } from "../../../atoms/subscription";
-import { subscriptionStatusAtom } from "../subscriptionStatus";
+import {
+  paywallRequestAtom,
+  subscriptionStatusAtom,
+} from "../../../atoms/subscription";
 import { PaywallContent } from "./PaywallContent";
 
 /** Shows paywallRequestAtom, and completes its action as soon as Pro is active. */

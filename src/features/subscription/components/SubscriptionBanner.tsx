@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import {
   entitlementAtom,
   paywallRequestAtom,
+  subscriptionStatusAtom,
 } from "../../../atoms/subscription";
 import { AppText } from "../../../components/AppText";
 import { SunriseScene } from "../../../components/SunriseScene";
@@ -14,7 +15,6 @@ import { useTimeFormat } from "../../../core/time/useTimeFormat";
 import { ON_IMAGE_COLOR } from "../../../theme/palette";
 import { RADIUS, SPACE } from "../../../theme/tokens";
 import { usePlans } from "../hooks/usePlans";
-import { subscriptionStatusAtom } from "../subscriptionStatus";
 
 /** The subscription's state. Without Pro, pressing it opens the paywall. */
 export function SubscriptionBanner() {

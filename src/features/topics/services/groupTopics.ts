@@ -1,6 +1,9 @@
-import { TOPIC_FIELDS } from "../../../core/api/topicSchemas";
 import { normalizeSearchText } from "../../../core/i18n/normalizeSearchText";
-import type { Topic, TopicField } from "../../../models/lesson";
+import {
+  type Topic,
+  TOPIC_FIELDS,
+  type TopicField,
+} from "../../../models/lesson";
 
 export interface TopicGroup {
   field: TopicField;

@@ -9,12 +9,15 @@ import { fetchJson } from "../../../core/api/fetchJson";
 import {
   catalogSchema,
   catalogTopicSchema,
-  TOPIC_FIELDS,
 } from "../../../core/api/topicSchemas";
 import type { AppContext } from "../../../core/appContext";
 import { runReported } from "../../../core/runReported";
 import { readStoredValue, writeStoredValue } from "../../../core/storedValue";
-import { type CatalogTopic, LESSON_LANGUAGES } from "../../../models/lesson";
+import {
+  type CatalogTopic,
+  LESSON_LANGUAGES,
+  TOPIC_FIELDS,
+} from "../../../models/lesson";
 
 const CATALOGS_KEY = "topicCatalogs";
 

@@ -3,12 +3,15 @@ import { atom } from "jotai";
 import {
   lessonLanguageAtom,
   storedTopicsAtom,
-  type TopicDownload,
   topicDownloadsAtom,
 } from "../../../atoms/topics";
-import { getDownloadFailure } from "../../../core/api/downloadError";
+import {
+  type DownloadState,
+  getDownloadFailure,
+} from "../../../core/api/downloadError";
 import type { AppContext } from "../../../core/appContext";
 import { buildTopicImportStatements } from "../../../core/database/packTables";
+import { runDeduplicated } from "../../../core/runDeduplicated";
 import { fetchTopicPack } from "./fetchTopicPack";
 
 const runningDownloadsAtom = atom(() => new Map<string, Promise<boolean>>());
@@ -22,14 +25,9 @@ export function downloadTopic(
   context: AppContext,
   topicId: string,
 ): Promise<boolean> {
-  const runningDownloads = context.store.get(runningDownloadsAtom);
-  const download =
-    runningDownloads.get(topicId) ??
-    runDownload(context, topicId).finally(() =>
-      runningDownloads.delete(topicId),
-    );
-  runningDownloads.set(topicId, download);
-  return download;
+  return runDeduplicated(context.store.get(runningDownloadsAtom), topicId, () =>
+    runDownload(context, topicId),
+  );
 }
 
 /** Like downloadTopic, but needs no network if the topic is stored in the lesson language. */
@@ -102,7 +100,7 @@ async function importTopic(
 function setDownload(
   { store }: AppContext,
   topicId: string,
-  download: TopicDownload | null,
+  download: DownloadState | null,
 ): void {
   const downloads = new Map(store.get(topicDownloadsAtom));
   if (download === null) {

@@ -1,4 +1,4 @@
-import type { TopicDownload } from "../../../atoms/topics";
+import type { DownloadState } from "../../../core/api/downloadError";
 import type { StoredTopic } from "../../../core/database/packTables";
 import type {
   CatalogTopic,
@@ -7,7 +7,7 @@ import type {
 } from "../../../models/lesson";
 
 export type TopicStatus =
-  | TopicDownload
+  | DownloadState
   /** Not chosen and not downloaded. */
   | { state: "offered"; itemCount: number }
   /** unretiredCount is undefined until it has been read. */
@@ -20,12 +20,12 @@ export type TopicStatus =
   /** Not offered in the lesson language. */
   | { state: "unavailable" };
 
-export interface TopicFacts {
+export interface TopicStatusInput {
   isChosen: boolean;
   isReadOnly: boolean;
   catalogTopic: CatalogTopic | undefined;
   storedTopic: StoredTopic | undefined;
-  download: TopicDownload | undefined;
+  download: DownloadState | undefined;
   unretiredCount: number | undefined;
   explainLang: LessonLanguage;
   difficulty: Difficulty;
@@ -42,24 +42,24 @@ export function isPackCurrent(
   );
 }
 
-export function getTopicStatus(facts: TopicFacts): TopicStatus {
-  const { catalogTopic, storedTopic, explainLang, unretiredCount } = facts;
+export function getTopicStatus(input: TopicStatusInput): TopicStatus {
+  const { catalogTopic, storedTopic, explainLang, unretiredCount } = input;
   const isStored = storedTopic?.explainLang === explainLang;
-  if (facts.isReadOnly) {
+  if (input.isReadOnly) {
     return { state: "readOnly" };
   }
   if (catalogTopic === undefined && !isStored) {
     return { state: "unavailable" };
   }
-  if (facts.download !== undefined) {
-    return facts.download;
+  if (input.download !== undefined) {
+    return input.download;
   }
   if (catalogTopic && !isPackCurrent(storedTopic, catalogTopic, explainLang)) {
-    if (facts.isChosen) {
+    if (input.isChosen) {
       return { state: storedTopic ? "outdated" : "missing" };
     }
     if (!isStored) {
-      const itemCount = catalogTopic.itemCounts[facts.difficulty];
+      const itemCount = catalogTopic.itemCounts[input.difficulty];
       return { state: "offered", itemCount };
     }
   }

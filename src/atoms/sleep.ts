@@ -1,18 +1,13 @@
 import { atom } from "jotai";
 
-import type { DownloadFailure } from "../../core/api/downloadError";
+import type { DownloadState } from "../core/api/downloadError";
 import {
   DEFAULT_SLEEP_SELECTION,
   type SleepPlayback,
   type SleepSoundId,
-} from "./sleepModel";
+} from "../models/sleep";
 
 export type BySoundId<Value> = Partial<Record<SleepSoundId, Value>>;
-
-export type SoundDownload =
-  /** progress is from 0 to 1. */
-  | { state: "downloading"; progress: number }
-  | { state: "failed"; failure: DownloadFailure };
 
 export const sleepSelectionAtom = atom(DEFAULT_SLEEP_SELECTION);
 
@@ -38,4 +33,4 @@ export const hasPlaybackFailedAtom = atom(false);
 /** The SHA-256 of each sound that is stored on the phone. */
 export const storedDigestsAtom = atom<BySoundId<string>>({});
 
-export const soundDownloadsAtom = atom<BySoundId<SoundDownload>>({});
+export const soundDownloadsAtom = atom<BySoundId<DownloadState>>({});
