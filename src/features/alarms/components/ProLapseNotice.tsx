@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import {
   entitlementAtom,
   paywallRequestAtom,
+  subscriptionStatusAtom,
 } from "../../../atoms/subscription";
 import { DAY_MS, HOUR_MS } from "../../../core/time/durations";
 import { useNowMs } from "../../../core/time/useNowMs";
-import { subscriptionStatusAtom } from "../../subscription/subscriptionStatus";
 import { NoticeCard } from "./NoticeCard";
 
 /** How long after expiresAt a lapse is shown. */
