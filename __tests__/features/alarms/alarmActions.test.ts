@@ -242,6 +242,14 @@ describe("a skipped occurrence", () => {
   });
 });
 
+test("a one-time alarm is disabled when it rings", async () => {
+  const { phone } = await createAlarmPhone({ alarms: [{}] });
+
+  await advanceTo(phone, "2027-01-11T07:00Z");
+
+  expect(getAlarms(phone)).toMatchObject([{ enabled: false }]);
+});
+
 test("a one-time alarm cannot be skipped", async () => {
   const { phone, context } = await createAlarmPhone({ alarms: [{}] });
 
