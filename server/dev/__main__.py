@@ -14,7 +14,7 @@ from dev.application import PORT, app
 from dev.database import create_database_if_missing
 from dev.login import EMAIL, PASSWORD, create_test_login
 from dev.processes import run_process
-from wakelore.cli.content import process_topics, seed_and_report
+from wakelore.cli.content import process_topics, seed_and_report_topic
 from wakelore.cli.sounds import seed_and_report_sounds
 
 WORKER_COMMAND = [
@@ -36,7 +36,7 @@ def prepare_database() -> None:
         sys.exit(f"Cannot use PostgreSQL (DATABASE_URL): {str(error.orig).splitlines()[0]}")
     with app.app_context():
         upgrade()
-        process_topics([], seed_and_report)
+        process_topics([], seed_and_report_topic)
         seed_and_report_sounds()
         create_test_login()
 

@@ -1,7 +1,7 @@
 """Creates and drops the databases of development, tests and benchmarks."""
 
 from psycopg import sql
-from sqlalchemy import Connection, NullPool, create_engine, make_url
+from sqlalchemy import Connection, NullPool, create_engine, make_url, text
 from sqlalchemy.exc import OperationalError
 
 
@@ -17,8 +17,14 @@ def create_database_if_missing(database_url: str) -> None:
 
 def drop_database(database_url: str) -> None:
     name = make_url(database_url).database or ""
-    statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
+    # WITH (FORCE) would need the privilege to terminate an autovacuum worker.
+    termination = text(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+        "WHERE datname = :name AND usename = current_user"
+    )
+    statement = sql.SQL("DROP DATABASE IF EXISTS {}")
     with _connect_to_server(database_url) as connection:
+        connection.execute(termination, {"name": name})
         connection.exec_driver_sql(statement.format(sql.Identifier(name)).as_string())
 
 

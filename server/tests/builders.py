@@ -71,6 +71,11 @@ def build_hard_row(**changes: str) -> Cells:
     }
 
 
+def build_extra_row() -> Cells:
+    """Return an Easy lesson that build_rows does not include."""
+    return build_easy_row(id="cama", term="la cama")
+
+
 def build_rows(*extra_rows: Cells) -> list[Cells]:
     """Return one lesson of each level, which are rows 2 to 4 of a file, then extra_rows."""
     return [build_easy_row(), build_normal_row(), build_hard_row(), *extra_rows]

@@ -1,12 +1,15 @@
-"""The database, SMTP server and Redis server that tests run against."""
+"""The servers that tests and benchmarks run against."""
 
 import os
 import re
+import secrets
+import sys
 import uuid
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from email import message_from_bytes, policy
 from email.message import EmailMessage
+from pathlib import Path
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
@@ -14,7 +17,7 @@ from flask_migrate import upgrade
 from sqlalchemy import make_url
 
 from dev.database import create_database_if_missing, drop_database
-from dev.processes import find_free_port, is_listening, run_process, wait_until
+from dev.processes import find_free_port, is_port_listening, run_process, wait_until
 from wakelore.application import create_app
 from wakelore.config import read_config
 
@@ -78,5 +81,27 @@ def run_redis_server() -> Iterator[str]:
     port = find_free_port()
     options = ["--bind", "127.0.0.1", "--port", str(port), "--save", "", "--logfile", os.devnull]
     with run_process(["redis-server", *options]):
-        wait_until(lambda: is_listening(port))
+        wait_until(lambda: is_port_listening(port))
         yield f"redis://127.0.0.1:{port}"
+
+
+@contextmanager
+def run_production_server(
+    upload_directory: Path, mail_environment: Mapping[str, str], *gunicorn_options: str
+) -> Iterator[dict[str, str]]:
+    """Run gunicorn on a new database and Redis server, and yield its environment."""
+    port = find_free_port()
+    with create_migrated_database() as database_url, run_redis_server() as redis_url:
+        environment = {
+            **os.environ,
+            **mail_environment,
+            "DATABASE_URL": database_url,
+            "PUBLIC_URL": f"http://127.0.0.1:{port}",
+            "REDIS_URL": redis_url,
+            "SECRET_KEY": secrets.token_hex(),
+            "UPLOAD_DIRECTORY": str(upload_directory),
+        }
+        command = [sys.executable, "-m", "gunicorn", f"--bind=127.0.0.1:{port}", *gunicorn_options]
+        with run_process([*command, "--no-control-socket", "wakelore.wsgi:app"], environment):
+            wait_until(lambda: is_port_listening(port))
+            yield environment

@@ -24,6 +24,8 @@ def test_production_refuses_to_start_without_a_setting(name: str) -> None:
     [
         ("SECRET_KEY", "secret"),
         ("PUBLIC_URL", "http://wakelore.example.com"),
+        ("PUBLIC_URL", "https://"),
+        ("PUBLIC_URL", "https://wakelore.example.com/console"),
         ("MAIL_SECURITY", "ssl"),
         ("MAIL_PORT", "smtp"),
     ],

@@ -32,9 +32,7 @@ def read_production_config(environment: Mapping[str, str]) -> Config:
         raise ConfigurationError(f"Missing environment variables: {', '.join(missing)}")
     if len(environment["SECRET_KEY"]) < MIN_SECRET_KEY_LENGTH:
         raise ConfigurationError(f"SECRET_KEY must have {MIN_SECRET_KEY_LENGTH} characters or more")
-    url = urlsplit(environment["PUBLIC_URL"])
-    if url.scheme != "https" and url.hostname not in ("localhost", "127.0.0.1"):
-        raise ConfigurationError(f"PUBLIC_URL must start with https://, got {url.geturl()!r}")
+    _validate_public_url(environment["PUBLIC_URL"])
     return read_config(environment)
 
 
@@ -76,6 +74,15 @@ def read_config(environment: Mapping[str, str]) -> Config:
         "OPENAPI_VERSION": "3.1.0",
         **_read_mail_config(environment),
     }
+
+
+def _validate_public_url(public_url: str) -> None:
+    url = urlsplit(public_url)
+    schemes = ("https", "http") if url.hostname in ("localhost", "127.0.0.1") else ("https",)
+    if url.scheme not in schemes or not url.hostname or url.path not in ("", "/"):
+        raise ConfigurationError(
+            f"PUBLIC_URL must be https://HOST, with no path, got {public_url!r}"
+        )
 
 
 def _read_mail_config(environment: Mapping[str, str]) -> Config:

@@ -5,10 +5,9 @@ import pytest
 from flask import Flask
 from flask.testing import FlaskClient
 
-from tests.builders import build_easy_row, build_rows, publish_rows
+from tests.builders import build_extra_row, build_rows, publish_rows
 
 PACK_URL = "/packs?topicId=spanish&explainLang=en&difficulty=easy"
-EXTRA_ROW = build_easy_row(id="cama", term="la cama")
 
 
 @pytest.fixture(autouse=True)
@@ -43,18 +42,18 @@ def test_pack_has_only_the_items_of_its_level(client: FlaskClient) -> None:
 
 def test_newest_version_is_served_right_after_publication(app: Flask, client: FlaskClient) -> None:
     client.get(PACK_URL)
-    publish_rows(app, {"en": build_rows(EXTRA_ROW)})
+    publish_rows(app, {"en": build_rows(build_extra_row())})
     assert fetch_item_ids(client, PACK_URL) == ["spanish.mesa", "spanish.cama"]
 
 
 def test_older_version_stays_available(app: Flask, client: FlaskClient) -> None:
-    publish_rows(app, {"en": build_rows(EXTRA_ROW)})
+    publish_rows(app, {"en": build_rows(build_extra_row())})
     assert fetch_item_ids(client, f"{PACK_URL}&version=1") == ["spanish.mesa"]
 
 
 def test_version_that_was_missing_is_served_once_published(app: Flask, client: FlaskClient) -> None:
     client.get(f"{PACK_URL}&version=2")
-    publish_rows(app, {"en": build_rows(EXTRA_ROW)})
+    publish_rows(app, {"en": build_rows(build_extra_row())})
     assert client.get(f"{PACK_URL}&version=2").status_code == 200
 
 
@@ -64,7 +63,7 @@ def test_new_version_includes_the_other_languages(app: Flask, client: FlaskClien
 
 
 def test_versions_are_listed_newest_first(app: Flask, client: FlaskClient) -> None:
-    publish_rows(app, {"en": build_rows(EXTRA_ROW)})
+    publish_rows(app, {"en": build_rows(build_extra_row())})
     versions = client.get("/packs/spanish/versions").get_json()["versions"]
     assert [version["version"] for version in versions] == [2, 1]
 
@@ -75,8 +74,11 @@ def test_listed_sha256_is_of_the_uncompressed_body(client: FlaskClient) -> None:
     assert digests["easy"] == hashlib.sha256(client.get(PACK_URL).data).hexdigest()
 
 
-def test_only_a_named_version_is_immutable(client: FlaskClient) -> None:
+def test_named_version_is_immutable(client: FlaskClient) -> None:
     assert client.get(f"{PACK_URL}&version=1").cache_control.immutable
+
+
+def test_newest_version_must_be_revalidated(client: FlaskClient) -> None:
     assert client.get(PACK_URL).cache_control.no_cache
 
 
@@ -93,7 +95,7 @@ class TestRepresentation:
 
     def test_outdated_etag_gives_200(self, app: Flask, client: FlaskClient, url: str) -> None:
         headers = {"If-None-Match": client.get(url).headers["ETag"]}
-        publish_rows(app, {"en": build_rows(EXTRA_ROW)})
+        publish_rows(app, {"en": build_rows(build_extra_row())})
         assert client.get(url, headers=headers).status_code == 200
 
 

@@ -29,7 +29,7 @@ def get_account_path(app: Flask, email: str) -> str:
         return f"/console/team/{db.session.scalar(select(Account.id).filter_by(email=email))}"
 
 
-def age_links(app: Flask, age: timedelta) -> None:
+def backdate_links(app: Flask, age: timedelta) -> None:
     with app.app_context():
         db.session.execute(update(Account).values(link_expires_at=Account.link_expires_at - age))
         db.session.commit()
@@ -48,10 +48,12 @@ def colleague(app: Flask, invitation_link: str) -> ConsoleClient:
     return client
 
 
-def test_invitation_is_mailed_with_a_link_to_the_public_url(
-    invitation_link: str, inbox: Inbox
-) -> None:
+@pytest.mark.usefixtures("invitation_link")
+def test_invitation_is_mailed_to_the_invited_address(inbox: Inbox) -> None:
     assert [message["To"] for message in inbox.messages] == [COLLEAGUE_EMAIL]
+
+
+def test_link_has_the_public_url(invitation_link: str) -> None:
     assert invitation_link.startswith("https://wakelore.example.com/console/")
 
 
@@ -64,10 +66,14 @@ def test_link_works_once(visitor: ConsoleClient, invitation_link: str) -> None:
     assert choose_password(visitor, invitation_link).status_code == 410
 
 
+def test_short_password_is_refused(visitor: ConsoleClient, invitation_link: str) -> None:
+    assert "Use 12 to 128" in extract_text(choose_password(visitor, invitation_link, "short"))
+
+
 def test_short_password_leaves_the_link_usable(
     visitor: ConsoleClient, invitation_link: str
 ) -> None:
-    assert "Use 12 to 128" in extract_text(choose_password(visitor, invitation_link, "short"))
+    choose_password(visitor, invitation_link, "short")
     assert choose_password(visitor, invitation_link).status_code == 200
 
 
@@ -82,7 +88,7 @@ def test_new_invitation_replaces_the_previous_link(
 def test_invitation_expires_after_three_days(
     app: Flask, visitor: ConsoleClient, invitation_link: str, age_hours: int, expected_status: int
 ) -> None:
-    age_links(app, timedelta(hours=age_hours))
+    backdate_links(app, timedelta(hours=age_hours))
     assert choose_password(visitor, invitation_link).status_code == expected_status
 
 
@@ -108,14 +114,18 @@ def test_reset_ends_other_logins(
 
 def test_reset_link_expires_after_an_hour(app: Flask, visitor: ConsoleClient, inbox: Inbox) -> None:
     request_reset(visitor)
-    age_links(app, timedelta(hours=1))
+    backdate_links(app, timedelta(hours=1))
     assert choose_password(visitor, inbox.get_latest_link()).status_code == 410
 
 
-def test_reset_does_not_reveal_an_unknown_address(visitor: ConsoleClient, inbox: Inbox) -> None:
+def test_reset_does_not_reveal_an_unknown_address(visitor: ConsoleClient) -> None:
     unknown = request_reset(visitor, "nobody@example.com")
-    assert inbox.messages == []
     assert extract_text(unknown) == extract_text(request_reset(visitor))
+
+
+def test_reset_sends_no_mail_to_an_unknown_address(visitor: ConsoleClient, inbox: Inbox) -> None:
+    request_reset(visitor, "nobody@example.com")
+    assert inbox.messages == []
 
 
 def test_reset_mail_is_rate_limited(visitor: ConsoleClient, inbox: Inbox) -> None:
@@ -142,11 +152,16 @@ class TestDeactivation:
         request_reset(visitor, COLLEAGUE_EMAIL)
         assert inbox.messages == []
 
-    def test_reactivation_requires_a_new_sign_in(
+    def test_reactivation_does_not_restore_the_login(
         self, app: Flask, editor: ConsoleClient, colleague: ConsoleClient
     ) -> None:
         editor.post(f"{get_account_path(app, COLLEAGUE_EMAIL)}/reactivate")
         assert not colleague.is_signed_in()
+
+    def test_reactivation_allows_sign_in(
+        self, app: Flask, editor: ConsoleClient, colleague: ConsoleClient
+    ) -> None:
+        editor.post(f"{get_account_path(app, COLLEAGUE_EMAIL)}/reactivate")
         colleague.sign_in(COLLEAGUE_EMAIL, NEW_PASSWORD)
         assert colleague.is_signed_in()
 

@@ -10,6 +10,7 @@ from werkzeug.test import TestResponse
 from tests.builders import (
     build_csv,
     build_easy_row,
+    build_extra_row,
     build_grid,
     build_hard_row,
     build_normal_row,
@@ -22,7 +23,7 @@ from wakelore.extensions import db
 from wakelore.imports.tasks import check_import
 from wakelore.models import ImportState, LessonImport
 
-NEW_ROWS = build_rows(build_easy_row(id="cama", term="la cama"))
+NEW_ROWS = build_rows(build_extra_row())
 NEW_CSV = build_csv(NEW_ROWS)
 OTHER_ROWS = build_rows(build_easy_row(id="luz", term="la luz"))
 
@@ -92,7 +93,7 @@ def test_invalid_import_cannot_be_published(editor: ConsoleClient) -> None:
         ("lessons.csv", 7_000_000, "up to 5 MB"),
     ],
 )
-def test_unsuitable_upload_is_refused_at_once(
+def test_unsuitable_upload_is_refused_in_the_request(
     editor: ConsoleClient, file_name: str, byte_size: int, expected_text: str
 ) -> None:
     response = editor.upload_lessons(bytes(byte_size), file_name)
@@ -148,25 +149,28 @@ def test_failed_publication_leaves_no_partial_version(
     with app.app_context():
         db.session.execute(text("ALTER TABLE packs DROP CONSTRAINT failure"))
         db.session.commit()
-    assert response.status_code == 500
-    assert "Published as version 2" in extract_text(editor.publish_preview(preview))
+    assert (response.status_code, editor.count_versions()) == (500, 1)
 
 
-@pytest.mark.parametrize(
-    ("attempt", "expected_state"),
-    [(1, ImportState.QUEUED), (2, ImportState.INTERRUPTED)],
-    ids=["superseded attempt writes nothing", "exception marks the import as interrupted"],
-)
-def test_task_with_a_missing_file(
-    app: Flask, preview: TestResponse, attempt: int, expected_state: ImportState
-) -> None:
+def run_check_without_its_file(app: Flask, preview: TestResponse, attempt: int) -> ImportState:
+    """Queue the import as attempt 2, run the task as attempt, and return the import's state."""
     import_id = UUID(preview.request.path.split("/")[-1])
     with app.app_context():
         db.session.merge(LessonImport(id=import_id, state=ImportState.QUEUED, attempt=2))
         db.session.commit()
         check_import.delay(str(import_id), attempt)
-        assert db.session.get_one(LessonImport, import_id).state is expected_state
+        return db.session.get_one(LessonImport, import_id).state
 
 
-def test_retry_leaves_a_finished_import_alone(editor: ConsoleClient, preview: TestResponse) -> None:
+def test_superseded_attempt_writes_nothing(app: Flask, preview: TestResponse) -> None:
+    assert run_check_without_its_file(app, preview, attempt=1) is ImportState.QUEUED
+
+
+def test_task_exception_interrupts_the_import(app: Flask, preview: TestResponse) -> None:
+    assert run_check_without_its_file(app, preview, attempt=2) is ImportState.INTERRUPTED
+
+
+def test_retry_does_not_change_a_finished_import(
+    editor: ConsoleClient, preview: TestResponse
+) -> None:
     assert "Added la cama" in extract_text(editor.post(f"{preview.request.path}/retry"))

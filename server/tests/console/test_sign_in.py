@@ -40,6 +40,11 @@ def test_sign_in_returns_only_to_a_console_page(
     assert response.history[0].location == expected_path
 
 
+def test_sign_in_after_a_refused_form_opens_the_topics(visitor: ConsoleClient) -> None:
+    sign_in_path = visitor.post("/console/sign-out").request.full_path
+    assert visitor.post(sign_in_path, email=EMAIL, password=PASSWORD).request.path == "/console/"
+
+
 def test_ten_failures_block_the_address_from_any_client(app: Flask, visitor: ConsoleClient) -> None:
     for _ in range(10):
         visitor.sign_in(password="")

@@ -23,10 +23,14 @@ def test_replacement_is_served(editor: ConsoleClient) -> None:
     assert editor.get("/sounds/rain").data == replacement
 
 
-def test_invalid_replacement_keeps_the_current_sound(editor: ConsoleClient) -> None:
-    upload_rain(editor, CONTENT)
+def test_invalid_replacement_shows_the_cause(editor: ConsoleClient) -> None:
     response = upload_rain(editor, encode_wav(build_noise(seconds=5)))
     assert "lasts 5.00 seconds" in extract_text(response)
+
+
+def test_invalid_replacement_keeps_the_current_sound(editor: ConsoleClient) -> None:
+    upload_rain(editor, CONTENT)
+    upload_rain(editor, encode_wav(build_noise(seconds=5)))
     assert editor.get("/sounds/rain").data == CONTENT
 
 

@@ -1,24 +1,40 @@
 import pytest
 from flask import Flask
+from werkzeug.test import TestResponse
 
-from tests.builders import build_easy_row, build_numbered_rows, build_rows, publish_rows
-from tests.console.console_client import ConsoleClient, extract_text
+from tests.builders import (
+    build_easy_row,
+    build_extra_row,
+    build_numbered_rows,
+    build_rows,
+    publish_rows,
+)
+from tests.console.console_client import ConsoleClient, extract_field_value, extract_text
 
 NEW_TOPIC = {"topic_id": "chess", "field": "arts", "subject_lang": "", "title_en": "Chess"}
 LESSONS_PATH = "/console/topics/spanish/versions/1/en"
+TITLES_PATH = "/console/topics/spanish/titles"
 REPUBLISH_PATH = "/console/topics/spanish/versions/1/republish"
-EXTRA_ROW = build_easy_row(id="cama", term="la cama")
+
+
+def save_english_title(editor: ConsoleClient, page: TestResponse, title: str) -> TestResponse:
+    sha256 = extract_field_value(page, "loaded_sha256")
+    return editor.post(TITLES_PATH, loaded_sha256=sha256, title_en=title, title_fr="Espagnol")
 
 
 def test_list_shows_counts_by_language_and_level(app: Flask, editor: ConsoleClient) -> None:
-    publish_rows(app, {"en": build_rows(EXTRA_ROW)})
+    publish_rows(app, {"en": build_rows(build_extra_row())})
     text = extract_text(editor.get("/console/"))
     assert "2 · 1 · 1 Not offered No lessons yet Version 2" in text
 
 
-def test_new_topic_is_a_draft_that_the_app_does_not_see(editor: ConsoleClient) -> None:
+def test_new_topic_is_listed_without_lessons(editor: ConsoleClient) -> None:
     editor.post("/console/new-topic", **NEW_TOPIC)
     assert "Chess Arts No lessons yet" in extract_text(editor.get("/console/"))
+
+
+def test_new_topic_is_not_in_the_catalog(editor: ConsoleClient) -> None:
+    editor.post("/console/new-topic", **NEW_TOPIC)
     assert "chess" not in editor.get("/topics?explainLang=en").text
 
 
@@ -40,14 +56,33 @@ def test_invalid_topic_is_refused(
 
 
 def test_changed_title_is_published(editor: ConsoleClient) -> None:
-    editor.post("/console/topics/spanish/titles", title_en="Castilian", title_fr="Espagnol")
+    save_english_title(editor, editor.get(TITLES_PATH), "Castilian")
     pack = editor.get("/packs?topicId=spanish&explainLang=en&difficulty=easy").get_json()
     assert (pack["topic"]["title"], pack["topic"]["packVersion"]) == ("Castilian", 2)
 
 
 def test_title_cannot_be_removed(editor: ConsoleClient) -> None:
-    response = editor.post("/console/topics/spanish/titles", title_en="", title_fr="Espagnol")
+    response = save_english_title(editor, editor.get(TITLES_PATH), "")
     assert "Enter a title in this language" in extract_text(response)
+
+
+class TestOutdatedTitlesForm:
+    @pytest.fixture
+    def refusal(self, editor: ConsoleClient) -> TestResponse:
+        page = editor.get(TITLES_PATH)
+        save_english_title(editor, page, "Castilian")
+        return save_english_title(editor, page, "Spanish words")
+
+    @pytest.mark.usefixtures("refusal")
+    def test_keeps_the_newer_title(self, editor: ConsoleClient) -> None:
+        assert "Castilian" in editor.get("/topics?explainLang=en").text
+
+    def test_keeps_the_typed_title_in_the_form(self, refusal: TestResponse) -> None:
+        assert extract_field_value(refusal, "title_en") == "Spanish words"
+
+    def test_can_be_saved_again(self, editor: ConsoleClient, refusal: TestResponse) -> None:
+        save_english_title(editor, refusal, "Spanish words")
+        assert "Spanish words" in editor.get("/topics?explainLang=en").text
 
 
 def test_lessons_are_shown_with_their_questions(editor: ConsoleClient) -> None:
@@ -81,7 +116,7 @@ def test_export_imports_without_a_change(app: Flask, editor: ConsoleClient) -> N
 class TestRepublishing:
     @pytest.fixture(autouse=True)
     def publish_second_version(self, app: Flask) -> None:
-        publish_rows(app, {"en": build_rows(EXTRA_ROW)})
+        publish_rows(app, {"en": build_rows(build_extra_row())})
 
     def test_old_lessons_become_a_new_version(self, editor: ConsoleClient) -> None:
         editor.post(REPUBLISH_PATH, latest_version=2)

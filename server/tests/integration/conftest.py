@@ -1,9 +1,7 @@
 """The production entry points, as separate processes on real Redis, driven by Chromium."""
 
 import os
-import secrets
 import shutil
-import sys
 import uuid
 from collections.abc import Iterator
 
@@ -12,10 +10,9 @@ from flask import Flask
 from playwright.sync_api import Browser, Page, expect, sync_playwright
 
 from dev.login import EMAIL, PASSWORD, create_test_login
-from dev.processes import find_free_port, is_listening, run_process, wait_until
 from tests.builders import build_rows, publish_rows
 from tests.integration.worker import Worker
-from tests.services import Inbox, create_migrated_database, run_redis_server
+from tests.services import Inbox, run_production_server
 from wakelore.application import create_app
 from wakelore.config import read_config
 
@@ -25,23 +22,13 @@ def environment(
     tmp_path_factory: pytest.TempPathFactory, smtp_server: Inbox
 ) -> Iterator[dict[str, str]]:
     """Run gunicorn, and yield the environment that a worker shares with it."""
-    port = find_free_port()
-    with create_migrated_database() as database_url, run_redis_server() as redis_url:
-        environment = {
-            **os.environ,
-            **smtp_server.get_environment(),
-            "DATABASE_URL": database_url,
-            "PUBLIC_URL": f"http://127.0.0.1:{port}",
-            "REDIS_URL": redis_url,
-            "SECRET_KEY": secrets.token_hex(),
-            "UPLOAD_DIRECTORY": str(tmp_path_factory.mktemp("uploads")),
-        }
-        options = [f"--bind=127.0.0.1:{port}", "--threads=20", "--graceful-timeout=1"]
-        with run_process(
-            [sys.executable, "-m", "gunicorn", *options, "wakelore.wsgi:app"], environment
-        ):
-            wait_until(lambda: is_listening(port))
-            yield environment
+    with run_production_server(
+        tmp_path_factory.mktemp("uploads"),
+        smtp_server.get_environment(),
+        "--threads=20",
+        "--graceful-timeout=1",
+    ) as environment:
+        yield environment
 
 
 @pytest.fixture(scope="package")
@@ -57,13 +44,13 @@ def database_app(environment: dict[str, str]) -> Flask:
 def shared_worker(environment: dict[str, str]) -> Iterator[Worker]:
     worker = Worker(environment)
     yield worker
-    worker.kill()
+    worker.kill_process()
 
 
 @pytest.fixture
 def worker(shared_worker: Worker) -> Worker:
     """A suspended worker, so that tasks stay queued until the test resumes it."""
-    shared_worker.suspend()
+    shared_worker.suspend_process()
     return shared_worker
 
 

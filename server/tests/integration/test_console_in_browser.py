@@ -1,16 +1,22 @@
+import pytest
 from flask import Flask
 from playwright.sync_api import Page, expect
 from sqlalchemy import select, update
 
 from dev.processes import wait_until
-from tests.builders import build_csv, build_easy_row, build_numbered_rows, build_rows
+from tests.builders import (
+    build_csv,
+    build_extra_row,
+    build_numbered_rows,
+    build_rows,
+)
 from tests.integration.worker import Worker
 from tests.services import Inbox
 from wakelore.extensions import db
 from wakelore.models import ImportState, LessonImport
 from wakelore.models.lesson_import import HEARTBEAT_TIMEOUT
 
-NEW_CSV = build_csv(build_rows(build_easy_row(id="cama", term="la cama")))
+NEW_CSV = build_csv(build_rows(build_extra_row()))
 LARGE_CSV = build_csv(build_numbered_rows(10_000))
 
 
@@ -57,7 +63,7 @@ def expire_heartbeats(app: Flask) -> None:
 
 def test_uploaded_file_is_published_to_the_api(page: Page, worker: Worker, topic_id: str) -> None:
     upload_file(page, topic_id, NEW_CSV)
-    worker.resume()
+    worker.resume_process()
     expect(page.get_by_role("row", name="Added la cama")).to_be_visible()
     page.get_by_role("button", name="Publish").click()
     expect(page.get_by_role("heading", name="Published as version 2")).to_be_visible()
@@ -71,24 +77,31 @@ def test_progress_from_the_worker_reaches_a_reloaded_page(
     page.reload()
     expect(page.get_by_role("status")).to_have_text("Waiting for its turn…")
     status_texts = record_status_texts(page)
-    worker.resume()
+    worker.resume_process()
     expect(page.get_by_role("button", name="Publish")).to_be_visible()
     assert any(text.endswith("of 10000 rows checked") for text in status_texts)
 
 
-def test_killed_worker_publishes_nothing_and_the_import_can_be_retried(
-    page: Page, worker: Worker, database_app: Flask, topic_id: str
-) -> None:
+@pytest.fixture
+def interrupted_page(page: Page, worker: Worker, database_app: Flask, topic_id: str) -> Page:
+    """The page of an import whose worker was killed during the check, then started again."""
     upload_file(page, topic_id, LARGE_CSV)
-    worker.resume()
+    worker.resume_process()
     wait_until(lambda: get_import_state(database_app, topic_id) is ImportState.RUNNING)
-    worker.kill()
+    worker.kill_process()
+    worker.start_process()
     expire_heartbeats(database_app)
     expect(page.get_by_role("heading", name="The check did not finish")).to_be_visible()
-    assert fetch_easy_item_ids(page, topic_id) == ["mesa"]
+    return page
 
+
+def test_killed_worker_publishes_nothing(interrupted_page: Page, topic_id: str) -> None:
+    assert fetch_easy_item_ids(interrupted_page, topic_id) == ["mesa"]
+
+
+def test_interrupted_import_can_be_retried(interrupted_page: Page, topic_id: str) -> None:
+    page = interrupted_page
     page.get_by_role("button", name="Retry").click()
-    worker.start()
     page.get_by_role("button", name="Publish").click()
     expect(page.get_by_role("heading", name="Published as version 2")).to_be_visible()
     assert len(fetch_easy_item_ids(page, topic_id)) == 9998
@@ -100,7 +113,7 @@ def test_worker_mails_an_invitation_that_opens_the_console(
     page.goto("/console/team")
     page.get_by_label("Email").fill("ana@example.com")
     page.get_by_role("button", name="Send the invitation").click()
-    worker.resume()
+    worker.resume_process()
     wait_until(lambda: inbox.messages)
     page.context.clear_cookies()
     page.goto(inbox.get_latest_link())
@@ -114,3 +127,15 @@ def test_oversized_file_is_refused_before_the_upload(page: Page, topic_id: str) 
     choose_file(page, topic_id, bytes(5_000_001))
     field = page.get_by_label("Lesson file")
     expect(field).to_have_js_property("validationMessage", "The file is larger than 5 MB.")
+
+
+def test_double_click_submits_a_form_once(page: Page) -> None:
+    page.goto("/console/team")
+    page.get_by_label("Email").fill("ben@example.com")
+    # Cancelling each submission keeps the page loaded for the second click.
+    page.evaluate(
+        """window.submissionCount = 0;
+        addEventListener("submit", (event) => { event.preventDefault(); submissionCount += 1; })"""
+    )
+    page.get_by_role("button", name="Send the invitation").dblclick()
+    assert page.evaluate("submissionCount") == 1

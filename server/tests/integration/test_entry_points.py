@@ -23,6 +23,9 @@ def test_development_server_reports_unreachable_postgresql_in_one_line() -> None
 
 
 def test_gunicorn_exits_without_a_secret_key() -> None:
-    result = run_module(["gunicorn", "--bind=127.0.0.1:0", "wakelore.wsgi:app"], SECRET_KEY="")
+    result = run_module(
+        ["gunicorn", "--bind=127.0.0.1:0", "--no-control-socket", "wakelore.wsgi:app"],
+        SECRET_KEY="",
+    )
     assert result.returncode != 0
     assert "Missing environment variables: SECRET_KEY" in result.stderr

@@ -15,17 +15,17 @@ class Worker:
 
     def __init__(self, environment: dict[str, str]) -> None:
         self._environment = environment
-        self.start()
+        self.start_process()
 
-    def start(self) -> None:
+    def start_process(self) -> None:
         self._process = subprocess.Popen(COMMAND, cwd=SERVER_DIRECTORY, env=self._environment)
 
-    def suspend(self) -> None:
+    def suspend_process(self) -> None:
         self._process.send_signal(signal.SIGSTOP)
 
-    def resume(self) -> None:
+    def resume_process(self) -> None:
         self._process.send_signal(signal.SIGCONT)
 
-    def kill(self) -> None:
+    def kill_process(self) -> None:
         self._process.kill()
         self._process.wait()

@@ -1,16 +1,16 @@
 import json
 from pathlib import Path
+from typing import Any
 
 import pytest
 from click.testing import Result
 from flask import Flask
 from flask.testing import FlaskClient
 
-from tests.builders import build_csv, build_easy_row, build_rows, publish_rows
+from tests.builders import build_csv, build_extra_row, build_rows, publish_rows
 from wakelore.api.schemas import CatalogSchema, PackSchema
 
 MANIFEST = 'field = "languages"\nsubjectLang = "es"\n[titles]\nen = "Spanish"\nfr = "Espagnol"\n'
-EXTRA_ROW = build_easy_row(id="cama", term="la cama")
 
 
 @pytest.fixture
@@ -48,7 +48,7 @@ def test_check_names_the_file_row_and_column(app: Flask, directory: Path) -> Non
 
 
 def test_check_requires_the_same_ids_in_every_language(app: Flask, directory: Path) -> None:
-    (directory / "en.csv").write_bytes(build_csv(build_rows(EXTRA_ROW)))
+    (directory / "en.csv").write_bytes(build_csv(build_rows(build_extra_row())))
     assert "fr.csv: id: another language has cama" in run_command(app, "check", directory).output
 
 
@@ -105,7 +105,7 @@ def test_seed_keeps_a_console_publication_when_another_file_changes(
     app: Flask, client: FlaskClient, directory: Path
 ) -> None:
     run_command(app, "seed", directory)
-    publish_rows(app, {"en": build_rows(EXTRA_ROW)})
+    publish_rows(app, {"en": build_rows(build_extra_row())})
     replace_text(directory / "fr.csv", "the door", "the wall")
     run_command(app, "seed", directory)
     [topic] = client.get("/topics?explainLang=en").get_json()["topics"]
@@ -128,12 +128,17 @@ def test_every_pack_of_the_library_matches_the_api_schema(app: Flask, tmp_path: 
     assert PackSchema(many=True).validate(packs) == {}
 
 
-def test_starter_content_has_a_catalog_and_15_items_per_language(
-    app: Flask, tmp_path: Path
-) -> None:
+@pytest.fixture
+def starter_content(app: Flask, tmp_path: Path) -> Any:
     run_command(app, "export-starter", tmp_path / "starter.json")
-    content = json.loads((tmp_path / "starter.json").read_bytes())
-    assert list(content) == ["en", "es", "fr"]
-    for document in content.values():
-        assert CatalogSchema().validate({"topics": document["topics"]}) == {}
-        assert len(document["pack"]["items"]) == 15
+    return json.loads((tmp_path / "starter.json").read_bytes())
+
+
+def test_starter_catalogs_match_the_api_schema(starter_content: Any) -> None:
+    catalogs = [{"topics": document["topics"]} for document in starter_content.values()]
+    assert CatalogSchema(many=True).validate(catalogs) == {}
+
+
+def test_starter_pack_has_15_items_in_each_language(starter_content: Any) -> None:
+    counts = {code: len(document["pack"]["items"]) for code, document in starter_content.items()}
+    assert counts == {"en": 15, "es": 15, "fr": 15}

@@ -18,7 +18,7 @@ from tests.builders import (
 )
 from wakelore.publishing.columns import convert_to_lesson, split_list
 from wakelore.publishing.csv_format import read_csv_grid, write_csv
-from wakelore.publishing.lesson import InvalidFileError
+from wakelore.publishing.problems import InvalidFileError
 from wakelore.publishing.table import extract_rows
 from wakelore.publishing.xlsx_format import MAX_UNCOMPRESSED_BYTE_SIZE, read_xlsx_grid
 
@@ -133,7 +133,18 @@ def test_xlsx_converted_cell_is_refused_with_its_position(
 ) -> None:
     with pytest.raises(InvalidFileError, match=expected_text) as error:
         read_xlsx_rows(encode_xlsx([HEADER, ["x", "easy", value]]))
-    assert str(error.value.problems[0]).startswith("row 2: C: ")
+    assert str(error.value.problems[0]).startswith("row 2: term: ")
+
+
+def test_xlsx_date_in_an_extra_column_is_ignored() -> None:
+    grid = [[*HEADER, "Checked on"], *([*values, date(2027, 1, 2)] for values in BODY)]
+    assert read_xlsx_rows(encode_xlsx(grid)) == ROWS
+
+
+def test_export_saved_as_xlsx_is_read_back_unchanged() -> None:
+    row = build_easy_row(term="===")
+    exported_lines = write_csv([convert_to_lesson(row)]).decode("utf-8-sig").splitlines()
+    assert read_xlsx_rows(encode_xlsx(csv.reader(exported_lines))) == [row]
 
 
 def test_xlsx_with_two_lesson_sheets_is_refused() -> None:

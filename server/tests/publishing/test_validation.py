@@ -6,13 +6,14 @@ from tests.builders import (
     Cells,
     build_easy_row,
     build_edition,
+    build_extra_row,
     build_grid,
     build_hard_row,
     build_normal_row,
     build_rows,
 )
 from wakelore.enums import TopicField
-from wakelore.publishing.lesson import InvalidFileError, Problem
+from wakelore.publishing.problems import InvalidFileError, Problem
 from wakelore.publishing.table import extract_rows
 from wakelore.publishing.validation import validate_rows
 
@@ -91,6 +92,6 @@ def test_japanese_text_needs_romaji() -> None:
 
 
 def test_lessons_are_ordered_by_level_then_by_row() -> None:
-    rows = extract_rows(build_grid(build_rows(build_easy_row(id="cama", term="la cama"))))
+    rows = extract_rows(build_grid(build_rows(build_extra_row())))
     lessons = validate_rows(rows, build_edition())
     assert [lesson.id for lesson in lessons] == ["mesa", "cama", "cafe", "madrugar"]

@@ -5,6 +5,7 @@ from scipy import ndimage, signal, stats
 
 from tests.synthesis.measurements import Recording, decode_wav
 from wakelore.enums import SoundId
+from wakelore.synthesis.loop import Signal
 from wakelore.synthesis.sleep import synthesize_sleep_sound
 
 ServedFiles = dict[SoundId, bytes]
@@ -82,9 +83,9 @@ def test_three_loops_have_no_silence(sound: Recording) -> None:
 
 def test_loop_boundary_is_as_smooth_as_the_samples_around_it(sound: Recording) -> None:
     radius = sound.sample_rate // 10
-    seam = np.concatenate([sound.samples[-radius:], sound.samples[:radius]])
+    boundary_samples = np.concatenate([sound.samples[-radius:], sound.samples[:radius]])
     # A high-order difference removes the signal and keeps a discontinuity.
-    residuals = np.abs(np.diff(seam, n=4))
+    residuals = np.abs(np.diff(boundary_samples, n=4))
     is_at_boundary = np.abs(np.arange(len(residuals)) - (radius - 2.5)) < 2
 
     assert residuals[is_at_boundary].max() <= np.percentile(residuals[~is_at_boundary], 99.9)
@@ -96,12 +97,12 @@ def test_level_continues_across_the_loop_boundary(sound: Recording) -> None:
     assert abs(levels[0] - levels[-1]) <= np.abs(np.diff(levels)).max()
 
 
-@pytest.mark.parametrize(("sound_id", "kurtosis"), [(SoundId.RAIN, 1), (SoundId.FIREPLACE, 10)])
+@pytest.mark.parametrize(("sound_id", "min_kurtosis"), [(SoundId.RAIN, 1), (SoundId.FIREPLACE, 10)])
 def test_drops_and_crackles_are_impulses_unlike_noise(
-    sounds: dict[SoundId, Recording], sound_id: SoundId, kurtosis: int
+    sounds: dict[SoundId, Recording], sound_id: SoundId, min_kurtosis: int
 ) -> None:
     # The excess kurtosis of filtered Gaussian noise is 0.
-    assert stats.kurtosis(sounds[sound_id].filter_band(1500, 6000).samples) > kurtosis
+    assert stats.kurtosis(sounds[sound_id].filter_band(1500, 6000).samples) > min_kurtosis
 
 
 def test_forest_has_sparse_bird_calls(sounds: dict[SoundId, Recording]) -> None:
@@ -112,18 +113,24 @@ def test_forest_has_sparse_bird_calls(sounds: dict[SoundId, Recording]) -> None:
     assert 0.05 < np.mean(excess > np.median(excess) + 3) < 0.3
 
 
-def test_ocean_has_slow_uneven_swells(sounds: dict[SoundId, Recording]) -> None:
+@pytest.fixture
+def swell_intervals_seconds(sounds: dict[SoundId, Recording]) -> Signal:
     levels = ndimage.uniform_filter1d(sounds[SoundId.OCEAN].measure_levels_db(0.1), 10)
-    intervals_seconds = np.diff(signal.find_peaks(levels, prominence=4)[0]) * 0.1
+    return np.asarray(np.diff(signal.find_peaks(levels, prominence=4)[0]) * 0.1)
 
-    assert intervals_seconds.min() > 5
-    assert np.ptp(intervals_seconds) > 2
+
+def test_ocean_swells_are_slow(swell_intervals_seconds: Signal) -> None:
+    assert swell_intervals_seconds.min() > 5
+
+
+def test_ocean_swells_are_uneven(swell_intervals_seconds: Signal) -> None:
+    assert np.ptp(swell_intervals_seconds) > 2
 
 
 @pytest.mark.parametrize(
     ("sound_id", "frequency_hz"), [(SoundId.FAN, 195), (SoundId.AIR_CONDITIONER, 120)]
 )
-def test_machines_have_a_tone(
+def test_fan_and_air_conditioner_have_a_tone(
     sounds: dict[SoundId, Recording], sound_id: SoundId, frequency_hz: int
 ) -> None:
     assert measure_tone_prominence_db(sounds[sound_id], frequency_hz) > 10

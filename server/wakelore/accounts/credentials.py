@@ -38,6 +38,12 @@ def authenticate_account(email: str, password: str) -> Account | None:
     return account if is_match and account and account.is_active else None
 
 
+def add_account(email: str, password: str) -> None:
+    account = Account(email=email)
+    set_password(account, password)
+    db.session.add(account)
+
+
 def set_password(account: Account, password: str) -> None:
     account.password_hash = generate_password_hash(password)
     _revoke_logins_and_link(account)

@@ -3,14 +3,14 @@ from functools import lru_cache
 from flask import Response, abort
 from flask_smorest import Blueprint
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import selectinload
 
 from wakelore.api.responses import IMMUTABLE, send_json
 from wakelore.api.schemas import PackQuerySchema, PackSchema, PackVersionListSchema, TopicIdSchema
 from wakelore.encoding import CompressedJson, compress_json
 from wakelore.enums import Difficulty
 from wakelore.extensions import db
-from wakelore.models import Pack, Topic, TopicVersion
+from wakelore.models import Pack, Topic
+from wakelore.publishing.versions import find_versions
 
 blueprint = Blueprint("packs", __name__)
 
@@ -36,12 +36,7 @@ def get_pack(
 @blueprint.alt_response(304, description="If-None-Match has the current ETag.", success=True)
 def list_versions(path: dict[str, str], **_raw_path: str) -> Response:
     """List a topic's versions, newest first."""
-    versions = db.session.scalars(
-        select(TopicVersion)
-        .filter_by(topic_id=path["topic_id"])
-        .order_by(TopicVersion.version.desc())
-        .options(selectinload(TopicVersion.packs))
-    ).all()
+    versions = find_versions(path["topic_id"])
     if not versions:
         abort(404, f"No published topic has topicId={path['topic_id']}.")
     return send_json(compress_json(PackVersionListSchema().dump({"versions": versions})))

@@ -7,12 +7,11 @@ from flask.cli import AppGroup
 from wakelore.accounts.credentials import (
     MAX_PASSWORD_LENGTH,
     MIN_PASSWORD_LENGTH,
+    add_account,
     find_account,
     normalize_email,
-    set_password,
 )
 from wakelore.extensions import db
-from wakelore.models import Account
 
 accounts_cli = AppGroup("accounts", help="Manage the console's accounts.")
 
@@ -32,8 +31,6 @@ def create_account(email: str, password: str) -> None:
         raise click.BadParameter(message, param_hint="password")
     if find_account(email):
         raise click.BadParameter(f"{email} already has an account", param_hint="EMAIL")
-    account = Account(email=email)
-    set_password(account, password)
-    db.session.add(account)
+    add_account(email, password)
     db.session.commit()
     click.echo(f"Created {email}")

@@ -10,7 +10,7 @@ from flask.cli import AppGroup
 
 from wakelore.enums import QuestionKind
 from wakelore.publishing.bundles import render_all_packs, render_starter_content
-from wakelore.publishing.lesson import create_edition, group_by_level
+from wakelore.publishing.lesson import create_edition, group_lessons_by_level
 from wakelore.publishing.questions import generate_questions
 from wakelore.publishing.seeding import seed_topic
 from wakelore.publishing.sources import (
@@ -39,7 +39,7 @@ def check_content(directories: Sequence[Path]) -> None:
 @click.argument("directories", nargs=-1, type=DIRECTORY_TYPE)
 def seed_content(directories: Sequence[Path]) -> None:
     """Publish the files of topic DIRECTORIES (default: all) that changed since the last seed."""
-    if not process_topics(directories, seed_and_report):
+    if not process_topics(directories, seed_and_report_topic):
         raise SystemExit(1)
 
 
@@ -69,7 +69,7 @@ def process_topics(directories: Sequence[Path], process_topic: Callable[[Path], 
     return is_valid
 
 
-def seed_and_report(directory: Path) -> None:
+def seed_and_report_topic(directory: Path) -> None:
     if version := seed_topic(directory):
         click.echo(f"Published {version.topic_id} version {version.version}")
 
@@ -78,7 +78,7 @@ def _print_question_counts(directory: Path) -> None:
     source = load_topic_source(directory)
     for language, lessons in load_lessons(source).items():
         edition = create_edition(source, language)
-        for level, level_lessons in group_by_level(lessons).items():
+        for level, level_lessons in group_lessons_by_level(lessons).items():
             counts = Counter(
                 question.kind
                 for lesson in level_lessons

@@ -2,7 +2,8 @@
 
 from datetime import UTC, datetime
 
-from flask import Blueprint, Flask, Response, request
+from flask import Blueprint, Flask, Response, flash, redirect, request, url_for
+from flask.typing import ResponseReturnValue
 from flask_login import current_user
 from flask_uploads import configure_uploads
 from werkzeug.routing import BaseConverter
@@ -64,10 +65,14 @@ def register_console(app: Flask) -> None:
 
 
 @blueprint.before_request
-def require_sign_in() -> Response | None:
+def require_sign_in() -> ResponseReturnValue | None:
     """Protect every console route by default."""
     if request.endpoint in PUBLIC_ENDPOINTS or current_user.is_authenticated:
         return None
+    if request.method == "POST":
+        # No next parameter: the redirect after sign-in is a GET, which a form's route may reject.
+        flash("You are signed out. Sign in to continue.", "error")
+        return redirect(url_for("console.auth.sign_in"))
     response: Response = login_manager.unauthorized()
     return response
 

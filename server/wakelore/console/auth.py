@@ -26,14 +26,17 @@ def _get_submitted_email() -> str:
     return f"email:{normalize_email(request.form.get('email'))}"
 
 
-def _is_failure(response: Response) -> bool:
+def _is_failed_sign_in(response: Response) -> bool:
     return response.status_code != HTTPStatus.FOUND
 
 
 @blueprint.route("/sign-in", methods=["GET", "POST"])
-@limiter.limit("30 per 15 minutes", methods=["POST"], deduct_when=_is_failure)
+@limiter.limit("30 per 15 minutes", methods=["POST"], deduct_when=_is_failed_sign_in)
 @limiter.limit(
-    "10 per 15 minutes", methods=["POST"], deduct_when=_is_failure, key_func=_get_submitted_email
+    "10 per 15 minutes",
+    methods=["POST"],
+    deduct_when=_is_failed_sign_in,
+    key_func=_get_submitted_email,
 )
 def sign_in() -> ResponseReturnValue:
     form = SignInForm()

@@ -2,7 +2,7 @@
 
 from flask_wtf import FlaskForm
 from flask_wtf.file import FileAllowed, FileField, FileRequired, FileSize
-from wtforms import EmailField, PasswordField, SelectChoice, SelectField, StringField
+from wtforms import EmailField, HiddenField, PasswordField, SelectChoice, SelectField, StringField
 from wtforms.validators import (
     Email,
     EqualTo,
@@ -103,6 +103,11 @@ for _code, _language in LESSON_LANGUAGES.items():
     ]
     _field = StringField(f"Title in {_language.name}", _validators, filters=[_strip_text])
     setattr(TitlesForm, f"title_{_code}", _field)
+
+
+class EditTitlesForm(TitlesForm):
+    # The digest of the titles that the page was rendered with.
+    loaded_sha256 = HiddenField()
 
 
 class TopicForm(TitlesForm):

@@ -7,14 +7,20 @@ from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from wtforms import SelectChoice
 
-from wakelore.console.forms import ImportForm, TitlesForm, TopicForm
+from wakelore.console.forms import EditTitlesForm, ImportForm, TopicForm
 from wakelore.console.pagination import select_page
+from wakelore.encoding import compute_sha256, encode_json
 from wakelore.enums import TopicField
 from wakelore.extensions import db
 from wakelore.imports.workflow import start_import
 from wakelore.languages import LESSON_LANGUAGES
-from wakelore.models import LessonImport, Topic, TopicVersion
-from wakelore.publishing.versions import count_published_items, lock_topic, publish_version
+from wakelore.models import LessonImport, Topic
+from wakelore.publishing.versions import (
+    count_published_items,
+    find_versions,
+    lock_topic,
+    publish_version,
+)
 
 RECENT_IMPORT_COUNT = 5
 
@@ -62,11 +68,10 @@ def show_topic(topic_id: str) -> ResponseReturnValue:
         SelectChoice(code, language.name) for code, language in languages.items()
     ]
     if form.validate_on_submit():
-        started = start_import(topic, form.explain_lang.data, form.file.data, current_user.email)
-        return redirect(url_for("console.imports.show_import", import_id=started.id))
-    versions = db.session.scalars(
-        select(TopicVersion).filter_by(topic_id=topic.id).order_by(TopicVersion.version.desc())
-    ).all()
+        lesson_import = start_import(
+            topic, form.explain_lang.data, form.file.data, current_user.email
+        )
+        return redirect(url_for("console.imports.show_import", import_id=lesson_import.id))
     imports = db.session.scalars(
         select(LessonImport)
         .filter_by(topic_id=topic.id)
@@ -78,7 +83,7 @@ def show_topic(topic_id: str) -> ResponseReturnValue:
         topic=topic,
         languages=languages,
         counts=count_published_items().get(topic.id, {}),
-        versions=select_page(versions, page_size=10),
+        versions=select_page(find_versions(topic.id), page_size=10),
         imports=imports,
         form=form,
     )
@@ -87,11 +92,17 @@ def show_topic(topic_id: str) -> ResponseReturnValue:
 @blueprint.route("/topics/<slug:topic_id>/titles", methods=["GET", "POST"])
 def edit_titles(topic_id: str) -> ResponseReturnValue:
     topic = db.get_or_404(Topic, topic_id)
-    form = TitlesForm(data={f"title_{code}": title for code, title in topic.titles.items()})
+    data = {f"title_{code}": title for code, title in topic.titles.items()}
+    form = EditTitlesForm(data=data, loaded_sha256=_compute_titles_sha256(topic))
     if form.validate_on_submit():
         topic = lock_topic(topic_id)
+        is_stale = form.loaded_sha256.data != _compute_titles_sha256(topic)
+        if is_stale and form.get_titles() != topic.titles:
+            titles = ", ".join(f"“{title}”" for title in topic.titles.values())
+            flash(f"Someone just changed the titles to {titles}. Save again to use yours.", "error")
+            form.loaded_sha256.data = _compute_titles_sha256(topic)
         # A title cannot be removed, because lessons and imports in its language may exist.
-        if form.check_titles(required=list(topic.titles), forbidden=topic.taught_language):
+        elif form.check_titles(required=list(topic.titles), forbidden=topic.taught_language):
             topic.titles = form.get_titles()
             email = current_user.email
             publish_version(topic, {}, description="Changed the titles", published_by=email)
@@ -99,3 +110,7 @@ def edit_titles(topic_id: str) -> ResponseReturnValue:
             flash("The titles are saved.")
             return redirect(url_for(".show_topic", topic_id=topic.id))
     return render_template("topics/titles.html", topic=topic, form=form)
+
+
+def _compute_titles_sha256(topic: Topic) -> str:
+    return compute_sha256(encode_json(sorted(topic.titles.items())))

@@ -35,7 +35,7 @@ class ProgressReporter:
         self._attempt = attempt
         self._reported_at = time.monotonic()
 
-    def report(self, **values: Any) -> LessonImport:
+    def report_progress(self, **values: Any) -> LessonImport:
         """Store the column values with a heartbeat, and emit the new status."""
         lesson_import = db.session.scalar(
             update(LessonImport)
@@ -52,9 +52,9 @@ class ProgressReporter:
         self._reported_at = time.monotonic()
         return lesson_import
 
-    def track(self, items: Iterable[Item], count_column: str) -> Iterator[Item]:
+    def track_items(self, items: Iterable[Item], count_column: str) -> Iterator[Item]:
         """Yield items, and periodically report in count_column how many were consumed."""
         for count, item in enumerate(items):
             if time.monotonic() - self._reported_at >= REPORT_INTERVAL_SECONDS:
-                self.report(**{count_column: count})
+                self.report_progress(**{count_column: count})
             yield item

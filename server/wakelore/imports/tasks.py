@@ -10,7 +10,8 @@ from wakelore.imports.progress import ProgressReporter, SupersededAttemptError
 from wakelore.models import ImportState
 from wakelore.publishing.columns import convert_to_cells
 from wakelore.publishing.csv_format import read_csv_grid
-from wakelore.publishing.lesson import InvalidFileError, Problem, create_edition
+from wakelore.publishing.lesson import create_edition
+from wakelore.publishing.problems import InvalidFileError, Problem
 from wakelore.publishing.table import extract_rows
 from wakelore.publishing.validation import validate_rows
 from wakelore.publishing.xlsx_format import read_xlsx_grid
@@ -27,26 +28,26 @@ def check_import(import_id: str, attempt: int) -> None:
             _check_file(reporter)
         except Exception:
             db.session.rollback()
-            reporter.report(state=ImportState.INTERRUPTED)
+            reporter.report_progress(state=ImportState.INTERRUPTED)
             raise
 
 
 def _check_file(reporter: ProgressReporter) -> None:
-    lesson_import = reporter.report(state=ImportState.RUNNING)
+    lesson_import = reporter.report_progress(state=ImportState.RUNNING)
     edition = create_edition(lesson_import.topic, lesson_import.explain_lang)
     path = Path(lesson_uploads.path(lesson_import.stored_file_name))
     try:
         grid = GRID_READERS[path.suffix](path.read_bytes())
-        rows = extract_rows(reporter.track(grid, "row_count"))
-        reporter.report(row_count=len(rows))
-        lessons = validate_rows(reporter.track(rows, "checked_row_count"), edition)
+        rows = extract_rows(reporter.track_items(grid, "row_count"))
+        reporter.report_progress(row_count=len(rows))
+        lessons = validate_rows(reporter.track_items(rows, "checked_row_count"), edition)
     except InvalidFileError as error:
-        reporter.report(
+        reporter.report_progress(
             state=ImportState.INVALID, problems=list(map(_serialize_problem, error.problems))
         )
     else:
         cells = list(map(convert_to_cells, lessons))
-        reporter.report(state=ImportState.READY, checked_row_count=len(rows), rows=cells)
+        reporter.report_progress(state=ImportState.READY, checked_row_count=len(rows), rows=cells)
     path.unlink()
 
 

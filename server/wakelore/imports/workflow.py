@@ -32,7 +32,7 @@ def start_import(topic: Topic, explain_lang: str, file: FileStorage, email: str)
         created_by=email,
     )
     db.session.add(lesson_import)
-    _commit_and_enqueue(lesson_import)
+    _commit_and_enqueue_check(lesson_import)
     return lesson_import
 
 
@@ -44,7 +44,7 @@ def retry_import(lesson_import: LessonImport) -> None:
     lesson_import.attempt += 1
     lesson_import.heartbeat_at = get_current_time()
     lesson_import.row_count = lesson_import.checked_row_count = 0
-    _commit_and_enqueue(lesson_import)
+    _commit_and_enqueue_check(lesson_import)
 
 
 def publish_import(lesson_import: LessonImport, previewed_sha256: str, email: str) -> None:
@@ -72,6 +72,6 @@ def publish_import(lesson_import: LessonImport, previewed_sha256: str, email: st
     db.session.commit()
 
 
-def _commit_and_enqueue(lesson_import: LessonImport) -> None:
+def _commit_and_enqueue_check(lesson_import: LessonImport) -> None:
     db.session.commit()
     check_import.delay(str(lesson_import.id), lesson_import.attempt)

@@ -4,7 +4,7 @@ from pathlib import Path
 
 from wakelore.languages import LESSON_LANGUAGES
 from wakelore.publishing.documents import Document, render_catalog_topic, render_pack
-from wakelore.publishing.lesson import create_edition, group_by_level
+from wakelore.publishing.lesson import create_edition, group_lessons_by_level
 from wakelore.publishing.sources import (
     InvalidSourceError,
     find_topic_directories,
@@ -23,7 +23,7 @@ def render_all_packs(content_directory: Path) -> list[Document]:
         render_pack(create_edition(source, language), UNPUBLISHED_VERSION, level_lessons)
         for source in map(load_topic_source, find_topic_directories(content_directory))
         for language, lessons in load_lessons(source).items()
-        for level_lessons in group_by_level(lessons).values()
+        for level_lessons in group_lessons_by_level(lessons).values()
     ]
 
 
@@ -33,7 +33,7 @@ def render_starter_content(content_directory: Path) -> dict[str, Document]:
     for source in map(load_topic_source, find_topic_directories(content_directory)):
         for language, lessons in load_lessons(source).items():
             edition = create_edition(source, language)
-            levels = group_by_level(lessons)
+            levels = group_lessons_by_level(lessons)
             counts = {level: len(level_lessons) for level, level_lessons in levels.items()}
             topic = render_catalog_topic(edition, UNPUBLISHED_VERSION, counts)
             content[language]["topics"].append(topic)

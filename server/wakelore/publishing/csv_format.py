@@ -2,19 +2,16 @@
 
 import csv
 import io
-import re
 from collections.abc import Iterable, Iterator
 from itertools import islice
 
 from wakelore.publishing.columns import COLUMN_NAMES, convert_to_cells
-from wakelore.publishing.lesson import InvalidFileError, Lesson, Problem
+from wakelore.publishing.formula_escaping import escape_formula
+from wakelore.publishing.lesson import Lesson
+from wakelore.publishing.problems import InvalidFileError, Problem
 from wakelore.publishing.table import HEADER_SEARCH_ROW_COUNT, is_header
 
 DELIMITERS = ",;\t"
-
-# Spreadsheets evaluate a cell that starts with = + - or @, unless an apostrophe precedes it.
-# Text that already has such apostrophes gains one more, so that escaping is reversible.
-_FORMULA_START = re.compile(r"'*[=+\-@]")
 
 
 def read_csv_grid(content: bytes) -> Iterator[list[str]]:
@@ -28,7 +25,7 @@ def read_csv_grid(content: bytes) -> Iterator[list[str]]:
     row_number = 1
     try:
         for values in reader:
-            yield [_unescape_formula(value) for value in values]
+            yield values
             row_number += 1
     except csv.Error as error:
         message = f"The row is not valid CSV ({error}). Check its quotation marks."
@@ -41,7 +38,7 @@ def write_csv(lessons: Iterable[Lesson]) -> bytes:
     writer = csv.writer(output, quoting=csv.QUOTE_ALL)
     writer.writerow(COLUMN_NAMES)
     for lesson in lessons:
-        writer.writerow(_escape_formula(cell) for cell in convert_to_cells(lesson).values())
+        writer.writerow(escape_formula(cell) for cell in convert_to_cells(lesson).values())
     return output.getvalue().encode("utf-8-sig")
 
 
@@ -52,11 +49,3 @@ def _find_delimiter(text: str) -> str:
             if is_header(line.replace('"', "").split(delimiter)):
                 return delimiter
     return ","
-
-
-def _escape_formula(cell: str) -> str:
-    return f"'{cell}" if _FORMULA_START.match(cell) else cell
-
-
-def _unescape_formula(cell: str) -> str:
-    return cell.removeprefix("'") if _FORMULA_START.match(cell) else cell

@@ -10,7 +10,7 @@ from wakelore.publishing.questions import generate_questions
 Document = dict[str, Any]
 
 
-def render_topic(edition: TopicEdition, version: int) -> Document:
+def _render_topic(edition: TopicEdition, version: int) -> Document:
     return {
         "id": edition.topic_id,
         "field": edition.field,
@@ -24,12 +24,12 @@ def render_catalog_topic(
     edition: TopicEdition, version: int, item_counts: Mapping[Difficulty, int]
 ) -> Document:
     counts = {level: item_counts[level] for level in Difficulty}
-    return {**render_topic(edition, version), "itemCounts": counts}
+    return {**_render_topic(edition, version), "itemCounts": counts}
 
 
 def render_pack(edition: TopicEdition, version: int, lessons: Iterable[Lesson]) -> Document:
     return {
-        "topic": render_topic(edition, version),
+        "topic": _render_topic(edition, version),
         "items": [_render_item(lesson, edition) for lesson in lessons],
     }
 

@@ -68,7 +68,7 @@ class Lesson:
     accepted_answers: tuple[str, ...]
 
 
-def group_by_level(lessons: Sequence[Lesson]) -> dict[Difficulty, list[Lesson]]:
+def group_lessons_by_level(lessons: Sequence[Lesson]) -> dict[Difficulty, list[Lesson]]:
     return {
         level: [lesson for lesson in lessons if lesson.difficulty is level] for level in Difficulty
     }
@@ -83,25 +83,3 @@ class Question:
     options: tuple[str, ...] = ()
     accepted_answers: tuple[str, ...] = ()
     tokens: tuple[str, ...] = ()
-
-
-@dataclass(frozen=True, slots=True)
-class Problem:
-    """A validation error. row_number is the row that a spreadsheet shows, starting at 1."""
-
-    message: str
-    row_number: int | None = None
-    column: str | None = None
-
-    def __str__(self) -> str:
-        row = f"row {self.row_number}: " if self.row_number else ""
-        column = f"{self.column}: " if self.column else ""
-        return f"{row}{column}{self.message}"
-
-
-class InvalidFileError(Exception):
-    """A source file has one or more problems."""
-
-    def __init__(self, *problems: Problem) -> None:
-        super().__init__(*problems)
-        self.problems = problems

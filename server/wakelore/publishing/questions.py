@@ -19,9 +19,15 @@ def generate_questions(lesson: Lesson, edition: TopicEdition) -> list[Question]:
     """Easy asks for recognition, Hard for production, and Normal for both."""
     questions: list[Question | None] = []
     if lesson.difficulty is not Difficulty.HARD:
-        questions += [_generate_choice(lesson, edition), _generate_order(lesson, edition)]
+        questions += [
+            _generate_choice_question(lesson, edition),
+            _generate_order_question(lesson, edition),
+        ]
     if lesson.difficulty is not Difficulty.EASY:
-        questions += [_generate_typed(lesson, edition), _generate_gap(lesson, edition)]
+        questions += [
+            _generate_typed_question(lesson, edition),
+            _generate_gap_question(lesson, edition),
+        ]
     return [question for question in questions if question]
 
 
@@ -32,7 +38,7 @@ def list_accepted_answers(lesson: Lesson, edition: TopicEdition) -> tuple[str, .
     return tuple(dict.fromkeys([*spellings, *lesson.accepted_answers]))
 
 
-def _generate_choice(lesson: Lesson, edition: TopicEdition) -> Question:
+def _generate_choice_question(lesson: Lesson, edition: TopicEdition) -> Question:
     return Question(
         kind=QuestionKind.CHOICE,
         prompt=LESSON_LANGUAGES[edition.explain_lang].choice_prompt.format(term=lesson.term),
@@ -41,7 +47,7 @@ def _generate_choice(lesson: Lesson, edition: TopicEdition) -> Question:
     )
 
 
-def _generate_order(lesson: Lesson, edition: TopicEdition) -> Question | None:
+def _generate_order_question(lesson: Lesson, edition: TopicEdition) -> Question | None:
     example_prompt = LESSON_LANGUAGES[edition.explain_lang].order_prompt.format(term=lesson.term)
     candidates = [
         (lesson.example_sentence, lesson.example_translation),
@@ -60,7 +66,7 @@ def _generate_order(lesson: Lesson, edition: TopicEdition) -> Question | None:
     return None
 
 
-def _generate_typed(lesson: Lesson, edition: TopicEdition) -> Question:
+def _generate_typed_question(lesson: Lesson, edition: TopicEdition) -> Question:
     answers = list_accepted_answers(lesson, edition)
     has_hint = lesson.precise_sense and not find_contained_answer(lesson.precise_sense, answers)
     return Question(
@@ -72,7 +78,7 @@ def _generate_typed(lesson: Lesson, edition: TopicEdition) -> Question:
     )
 
 
-def _generate_gap(lesson: Lesson, edition: TopicEdition) -> Question | None:
+def _generate_gap_question(lesson: Lesson, edition: TopicEdition) -> Question | None:
     answers = list_accepted_answers(lesson, edition)
     sentence = get_typable_text(lesson.example_sentence, edition.subject_language)
     span = _find_gap_span(sentence, answers)
@@ -96,12 +102,12 @@ def _find_gap_span(sentence: str, answers: tuple[str, ...]) -> tuple[int, int] |
     term, *variants = answers
     for answer in [term, *sorted(variants, key=len, reverse=True)]:
         for index in find_whole_word(
-            _fold_preserving_indexes(sentence), _fold_preserving_indexes(answer)
+            _fold_text_preserving_indexes(sentence), _fold_text_preserving_indexes(answer)
         ):
             return index, index + len(answer)
     return None
 
 
-def _fold_preserving_indexes(text: str) -> str:
+def _fold_text_preserving_indexes(text: str) -> str:
     """Lower the case and straighten apostrophes without changing any character's index."""
     return "".join(character.lower()[0] for character in text).replace("’", "'")

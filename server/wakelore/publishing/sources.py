@@ -9,13 +9,8 @@ from marshmallow import Schema, ValidationError, fields, validate
 from wakelore.enums import FIELDS_WITH_SUBJECT_LANG, TopicField
 from wakelore.languages import LESSON_LANGUAGES, SUBJECT_LANGUAGES
 from wakelore.publishing.csv_format import read_csv_grid
-from wakelore.publishing.lesson import (
-    MAX_TITLE_LENGTH,
-    InvalidFileError,
-    Lesson,
-    create_edition,
-    is_valid_slug,
-)
+from wakelore.publishing.lesson import MAX_TITLE_LENGTH, Lesson, create_edition, is_valid_slug
+from wakelore.publishing.problems import InvalidFileError
 from wakelore.publishing.table import extract_rows
 from wakelore.publishing.validation import validate_rows
 

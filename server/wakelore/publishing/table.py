@@ -7,7 +7,8 @@ from dataclasses import dataclass
 from itertools import islice
 
 from wakelore.publishing.columns import COLUMN_NAMES, COLUMNS
-from wakelore.publishing.lesson import InvalidFileError, Problem
+from wakelore.publishing.formula_escaping import unescape_formula
+from wakelore.publishing.problems import InvalidFileError, Problem
 
 MAX_ROW_COUNT = 10_000
 HEADER_SEARCH_ROW_COUNT = 20
@@ -25,7 +26,7 @@ class Row:
 
 
 def is_header(values: Sequence[str]) -> bool:
-    return sum(_get_column_name(value) is not None for value in values) >= 3
+    return sum(get_column_name(value) is not None for value in values) >= 3
 
 
 def extract_rows(grid: Iterable[Sequence[str]]) -> list[Row]:
@@ -69,7 +70,7 @@ def _read_header(numbered_rows: Iterator[tuple[int, Sequence[str]]]) -> Header:
 
 
 def _parse_header(row_number: int, values: Sequence[str]) -> Header:
-    header = {index: _get_column_name(value) for index, value in enumerate(values) if value.strip()}
+    header = {index: get_column_name(value) for index, value in enumerate(values) if value.strip()}
     names = list(header.values())
     problems: list[Problem] = []
     for column in COLUMNS:
@@ -84,9 +85,11 @@ def _parse_header(row_number: int, values: Sequence[str]) -> Header:
     return header
 
 
-def _get_column_name(value: str) -> str | None:
+def get_column_name(value: str) -> str | None:
     return _COLUMN_NAMES_BY_KEY.get(re.sub(r"[\s_-]", "", value).lower())
 
 
 def _clean_cell(value: str) -> str:
-    return unicodedata.normalize("NFC", re.sub(r"\r\n?", "\n", value)).strip()
+    text = unicodedata.normalize("NFC", re.sub(r"\r\n?", "\n", value)).strip()
+    # An export keeps its escapes when a spreadsheet saves it again, as CSV or as XLSX.
+    return unescape_formula(text)

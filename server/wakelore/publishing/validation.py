@@ -7,14 +7,8 @@ from itertools import chain
 
 from wakelore.enums import Difficulty, TopicField
 from wakelore.publishing.columns import COLUMNS, Column, convert_to_lesson, split_list
-from wakelore.publishing.lesson import (
-    SLUG_PATTERN,
-    InvalidFileError,
-    Lesson,
-    Problem,
-    TopicEdition,
-    group_by_level,
-)
+from wakelore.publishing.lesson import SLUG_PATTERN, Lesson, TopicEdition, group_lessons_by_level
+from wakelore.publishing.problems import InvalidFileError, Problem
 from wakelore.publishing.questions import list_accepted_answers
 from wakelore.publishing.table import Row
 from wakelore.publishing.text import find_contained_answer, fold_text, split_romanized
@@ -46,7 +40,7 @@ def validate_rows(rows: Iterable[Row], edition: TopicEdition) -> list[Lesson]:
             errors.append(("difficulty", f"“{value}” is not a level. Use easy, normal or hard."))
         problems += [Problem(message, row.number, column) for column, message in errors]
 
-    lessons_by_level = group_by_level(lessons)
+    lessons_by_level = group_lessons_by_level(lessons)
     problems += [
         Problem(f"There is no {level} lesson. A file needs all three levels.", column="difficulty")
         for level, level_lessons in lessons_by_level.items()

@@ -4,6 +4,7 @@ from collections.abc import Mapping, Sequence
 from dataclasses import astuple
 
 from sqlalchemy import select
+from sqlalchemy.orm import selectinload
 
 from wakelore.encoding import compress_json, compute_sha256, encode_json
 from wakelore.enums import Difficulty
@@ -11,7 +12,7 @@ from wakelore.extensions import db
 from wakelore.models import LessonSet, Pack, Topic, TopicVersion
 from wakelore.publishing.columns import convert_to_cells, convert_to_lesson
 from wakelore.publishing.documents import render_pack
-from wakelore.publishing.lesson import Lesson, TopicEdition, create_edition, group_by_level
+from wakelore.publishing.lesson import Lesson, TopicEdition, create_edition, group_lessons_by_level
 
 # Item counts by topic id, lesson language and level.
 ItemCounts = dict[str, dict[str, dict[Difficulty, int]]]
@@ -22,6 +23,16 @@ def lock_topic(topic_id: str) -> Topic:
     return db.session.get_one(
         Topic, topic_id, with_for_update={"key_share": True}, populate_existing=True
     )
+
+
+def find_versions(topic_id: str) -> Sequence[TopicVersion]:
+    """Return the topic's versions with their packs, newest first."""
+    return db.session.scalars(
+        select(TopicVersion)
+        .filter_by(topic_id=topic_id)
+        .order_by(TopicVersion.version.desc())
+        .options(selectinload(TopicVersion.packs))
+    ).all()
 
 
 def find_lesson_set(topic: Topic, explain_lang: str) -> LessonSet | None:
@@ -77,7 +88,7 @@ def publish_version(
         packs=[
             _build_pack(editions[language], topic.latest_version, level, level_lessons)
             for language, lessons in all_lessons.items()
-            for level, level_lessons in group_by_level(lessons).items()
+            for level, level_lessons in group_lessons_by_level(lessons).items()
         ],
     )
     db.session.add(version)

@@ -11,8 +11,8 @@ from xml.etree.ElementTree import ParseError
 
 from openpyxl import Workbook, load_workbook
 
-from wakelore.publishing.lesson import InvalidFileError, Problem
-from wakelore.publishing.table import HEADER_SEARCH_ROW_COUNT, is_header
+from wakelore.publishing.problems import InvalidFileError, Problem
+from wakelore.publishing.table import HEADER_SEARCH_ROW_COUNT, get_column_name, is_header
 
 MAX_UNCOMPRESSED_BYTE_SIZE = 50_000_000
 
@@ -32,13 +32,18 @@ def read_xlsx_grid(content: bytes) -> Iterator[list[str]]:
     problems: list[Problem] = []
     try:
         _check_uncompressed_size(content)
-        with closing(load_workbook(io.BytesIO(content), read_only=True, data_only=True)) as book:
-            is_below_header = False
-            for cells in _find_lesson_sheet(book).iter_rows():
+        workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True)
+        with closing(workbook):
+            column_names: list[str | None] = []
+            for cells in _find_lesson_sheet(workbook).iter_rows():
                 values = ["" if cell.value is None else str(cell.value) for cell in cells]
-                if is_below_header:
-                    problems += [_describe_conversion(c) for c in cells if _is_converted(c)]
-                is_below_header = is_below_header or is_header(values)
+                problems += [
+                    _describe_conversion(cell, column_name)
+                    for cell, column_name in zip(cells, column_names, strict=False)
+                    if column_name and _is_converted_cell(cell)
+                ]
+                if not column_names and is_header(values):
+                    column_names = list(map(get_column_name, values))
                 yield values
     except _READ_ERRORS as error:
         message = "The file is not a readable XLSX workbook. Save it again, without a password."
@@ -55,12 +60,12 @@ def _check_uncompressed_size(content: bytes) -> None:
         raise InvalidFileError(Problem(message))
 
 
-def _find_lesson_sheet(book: Workbook) -> Any:
-    sheets = [sheet for sheet in book.worksheets if _has_header(sheet)]
+def _find_lesson_sheet(workbook: Workbook) -> Any:
+    sheets = [sheet for sheet in workbook.worksheets if _has_header(sheet)]
     if len(sheets) > 1:
         titles = ", ".join(f"“{sheet.title}”" for sheet in sheets)
         raise InvalidFileError(Problem(f"Several sheets have lessons ({titles}). Keep only one."))
-    return (sheets or book.worksheets)[0]
+    return (sheets or workbook.worksheets)[0]
 
 
 def _has_header(sheet: Any) -> bool:
@@ -70,14 +75,14 @@ def _has_header(sheet: Any) -> bool:
     return any(is_header([str(value) for value in values]) for values in rows)
 
 
-def _is_converted(cell: Any) -> bool:
+def _is_converted_cell(cell: Any) -> bool:
     """Whether the stored value can differ from the text that the author typed."""
     if cell.value is None or cell.data_type not in _CONVERTED_TYPES:
         return False
     return cell.data_type != "n" or cell.number_format not in _PLAIN_NUMBER_FORMATS
 
 
-def _describe_conversion(cell: Any) -> Problem:
+def _describe_conversion(cell: Any, column_name: str) -> Problem:
     kind = _CONVERTED_TYPES[cell.data_type]
     message = f"The spreadsheet stored this cell as {kind}. Format it as text and type it again."
-    return Problem(message, cell.row, cell.column_letter)
+    return Problem(message, cell.row, column_name)

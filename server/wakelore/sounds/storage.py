@@ -17,7 +17,8 @@ from wakelore.sounds.validation import validate_sound
 
 def list_sounds() -> list[Sound]:
     """Return the published sounds in the order of SoundId."""
-    return sorted(db.session.scalars(select(Sound)), key=lambda s: list(SoundId).index(s.id))
+    sounds = db.session.scalars(select(Sound))
+    return sorted(sounds, key=lambda sound: list(SoundId).index(sound.id))
 
 
 def get_sound_path(sha256: str) -> Path:
@@ -31,7 +32,7 @@ def publish_sound(sound_id: SoundId, content: bytes, *, published_by: str | None
     """
     audio = validate_sound(content)
     sha256 = compute_sha256(content)
-    _write_atomically(get_sound_path(sha256), content)
+    _write_file_atomically(get_sound_path(sha256), content)
     values = {
         "sha256": sha256,
         "byte_size": len(content),
@@ -47,7 +48,7 @@ def publish_sound(sound_id: SoundId, content: bytes, *, published_by: str | None
     db.session.commit()
 
 
-def _write_atomically(path: Path, content: bytes) -> None:
+def _write_file_atomically(path: Path, content: bytes) -> None:
     path.parent.mkdir(parents=True, exist_ok=True)
     temporary_path = path.with_name(f"{uuid.uuid4()}.tmp")
     temporary_path.write_bytes(content)

@@ -14,7 +14,7 @@ def seed_sound(sound_id: SoundId) -> bool:
     generator_digest = _compute_generator_digest()
     # The row lock makes an upload during synthesis wait, so that the upload is the last write.
     sound = db.session.get(Sound, sound_id, with_for_update=True)
-    if sound and (sound.published_by or _is_current(sound, generator_digest)):
+    if sound and (sound.published_by or _is_sound_current(sound, generator_digest)):
         db.session.rollback()
         return False
 
@@ -32,7 +32,7 @@ def _compute_generator_digest() -> str:
     return compute_sha256(b"".join(path.read_bytes() for path in source_paths))
 
 
-def _is_current(sound: Sound, generator_digest: str) -> bool:
+def _is_sound_current(sound: Sound, generator_digest: str) -> bool:
     marker_path = _get_marker_path(sound.sha256, generator_digest)
     return marker_path.exists() and get_sound_path(sound.sha256).exists()
 

@@ -150,6 +150,9 @@ td .badge,
 .problems th:last-child {
   width: 70%;
 }
+.problems td:last-child {
+  overflow-wrap: anywhere;
+}
 del {
   color: var(--error);
 }
