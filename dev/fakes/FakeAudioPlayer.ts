@@ -14,7 +14,7 @@ export interface PlayingSound extends PlaybackOptions {
 /** Records what plays. An output, such as the browser's, makes it audible too. */
 export class FakeAudioPlayer implements AudioPlayer {
   playingSounds: PlayingSound[] = [];
-  isBroken = false;
+  shouldFail = false;
   output: AudioPlayer | null = null;
 
   playRingSound(sound: RingSound, options: PlaybackOptions): Promise<Playback> {
@@ -32,7 +32,7 @@ export class FakeAudioPlayer implements AudioPlayer {
     options: PlaybackOptions,
     startOutput: () => Promise<Playback> | undefined,
   ): Promise<Playback> {
-    if (this.isBroken) {
+    if (this.shouldFail) {
       throw new Error(`Cannot load sound "${source}"`);
     }
     const outputPlayback = await startOutput();

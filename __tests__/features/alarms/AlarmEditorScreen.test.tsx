@@ -193,7 +193,7 @@ describe("the sound preview", () => {
 
   test("shows an error when the sound cannot play", async () => {
     const phone = await openNewAlarm();
-    phone.audioPlayer.isBroken = true;
+    phone.audioPlayer.shouldFail = true;
     await pressButton(/^Sound/);
 
     await selectOption("Marimba");

@@ -115,7 +115,7 @@ test("a silenced Pro session rings again when it is resumed", async () => {
 
 test("the notification rings when the sound cannot be loaded", async () => {
   const phone = await createUserPhone({ alarms: [{ sound: "marimba" }] });
-  phone.audioPlayer.isBroken = true;
+  phone.audioPlayer.shouldFail = true;
 
   await advanceTo(phone, "2027-01-11T07:00Z");
 

@@ -7,13 +7,9 @@ import { paywallRequestAtom } from "../../../src/atoms/subscription";
 import { MINUTE_MS, SECOND_MS } from "../../../src/core/time/durations";
 import { saveAlarm } from "../../../src/features/alarms/services/alarmActions";
 import { selectMode } from "../../../src/features/sleep/services/sleepActions";
+import { emitForeground, pressControl } from "../../support/appScreens";
 import { openTab, renderApp } from "../../support/renderApp";
 import { createSleepPhone, getVolume, listAudibleSounds } from "./sleepPhone";
-
-async function press(role: "button" | "radio", name: string | RegExp) {
-  const element = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(element));
-}
 
 async function openSleepTab(seed: Partial<UserSeed> = {}) {
   const setup = await createSleepPhone(seed);
@@ -23,24 +19,24 @@ async function openSleepTab(seed: Partial<UserSeed> = {}) {
 }
 
 async function selectTimer(name: RegExp) {
-  await press("button", /^Timer/);
-  await press("radio", name);
+  await pressControl(/^Timer/);
+  await pressControl(name, "radio");
 }
 
 async function pressPlay() {
-  await press("button", "Play");
+  await pressControl("Play");
   await screen.findByText("left");
 }
 
 async function lapsePro(phone: FakePhone) {
   phone.billing.lapse();
-  await act(() => phone.device.emit("enteredForeground"));
+  await emitForeground(phone);
 }
 
 it("marks a selected sound as downloaded without playing it", async () => {
   const { phone } = await openSleepTab();
 
-  await press("radio", "Ocean, not downloaded");
+  await pressControl("Ocean, not downloaded", "radio");
 
   await waitFor(() => expect(screen.getByLabelText("Ocean")).toBeChecked());
   expect(listAudibleSounds(phone)).toEqual([]);
@@ -60,7 +56,7 @@ it("stops the sound with Stop", async () => {
   const { phone } = await openSleepTab();
   await pressPlay();
 
-  await press("button", "Stop");
+  await pressControl("Stop");
 
   expect(listAudibleSounds(phone)).toEqual([]);
   expect(screen.getByRole("button", { name: "Play" })).toBeOnTheScreen();
@@ -113,20 +109,20 @@ it("explains the until-alarm timer when no alarm is set", async () => {
 it("downloads with Retry after a failure", async () => {
   const { phone } = await openSleepTab();
   phone.isOnline = false;
-  await press("radio", /^Forest/);
+  await pressControl(/^Forest/, "radio");
   await screen.findByText("Forest wasn’t downloaded. No connection.");
   phone.isOnline = true;
 
-  await press("button", "Retry");
+  await pressControl("Retry");
 
   expect(await screen.findByLabelText("Forest")).toBeOnTheScreen();
 });
 
 it("says that a sound could not start", async () => {
   const { phone } = await openSleepTab();
-  phone.audioPlayer.isBroken = true;
+  phone.audioPlayer.shouldFail = true;
 
-  await press("button", "Play");
+  await pressControl("Play");
 
   expect(await screen.findByRole("alert")).toHaveTextContent(/interrupted/);
 });
@@ -154,7 +150,7 @@ it.each([
   async (role, name) => {
     const { context } = await openSleepTab({ isPro: false });
 
-    await press(role, name);
+    await pressControl(name, role);
 
     expect(context.store.get(paywallRequestAtom)?.feature).toBe("sleep");
   },
@@ -167,7 +163,7 @@ it("plays on through a lapse of Pro, and locks once stopped", async () => {
   await lapsePro(phone);
   expect(listAudibleSounds(phone)).toEqual(["rain"]);
 
-  await press("button", "Stop");
+  await pressControl("Stop");
   expect(
     screen.getByRole("button", { name: "Unlock with Pro" }),
   ).toBeOnTheScreen();
