@@ -23,7 +23,7 @@ async function startStalledRequest() {
   });
 }
 
-it("does not abort before 15 s", async () => {
+test("does not abort before 15 s", async () => {
   const { clock, signal } = await startStalledRequest();
 
   await clock.advanceBy(14_999);
@@ -31,7 +31,7 @@ it("does not abort before 15 s", async () => {
   expect(signal.aborted).toBe(false);
 });
 
-it("rejects with a timeout after 15 s", async () => {
+test("rejects with a timeout after 15 s", async () => {
   const { clock, error } = await startStalledRequest();
 
   await clock.advanceBy(15_000);
@@ -39,7 +39,7 @@ it("rejects with a timeout after 15 s", async () => {
   expect(await error).toMatchObject({ failure: "timeout" });
 });
 
-it("does not abort a slow transfer whose bytes keep arriving", async () => {
+test("does not abort a slow transfer whose bytes keep arriving", async () => {
   const { clock, signal, restartTimeout } = await startStalledRequest();
 
   await clock.advanceBy(10_000);

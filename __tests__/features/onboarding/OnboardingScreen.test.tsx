@@ -48,7 +48,7 @@ async function completeSteps() {
   await pressContinue();
 }
 
-it("stores the language, the topic with its pack and the level", async () => {
+test("stores the language, the topic with its pack and the level", async () => {
   const { server, apiBaseUrl } = await startFixtureServer();
   const pack = buildPack({ explainLang: "fr", title: "Espagnol" });
   server.packs = [pack];
@@ -74,7 +74,7 @@ it("stores the language, the topic with its pack and the level", async () => {
   expect(await readStoredItems(phone, "spanish")).toEqual(pack.items);
 });
 
-it("does not continue without a topic", async () => {
+test("does not continue without a topic", async () => {
   await openOfflineApp();
 
   await pressContinue();
@@ -82,7 +82,7 @@ it("does not continue without a topic", async () => {
   expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
 });
 
-it("drops a topic that the new lesson language does not offer", async () => {
+test("drops a topic that the new lesson language does not offer", async () => {
   await openOfflineApp();
   await pressContinue();
   await pressControl(/Spanish/, "radio");
@@ -94,7 +94,7 @@ it("drops a topic that the new lesson language does not offer", async () => {
   expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
 });
 
-it("keeps the selected topic when the user goes back", async () => {
+test("keeps the selected topic when the user goes back", async () => {
   await openOfflineApp();
   await goToDifficulty();
 
@@ -103,7 +103,7 @@ it("keeps the selected topic when the user goes back", async () => {
   expect(screen.getByRole("radio", { name: /Spanish/ })).toBeChecked();
 });
 
-it("gives the title's space to the search while the keyboard is open", async () => {
+test("gives the title's space to the search while the keyboard is open", async () => {
   await openOfflineApp();
   await pressContinue();
 
@@ -113,7 +113,7 @@ it("gives the title's space to the search while the keyboard is open", async () 
   expect(screen.getByPlaceholderText("Search topics")).toBeVisible();
 });
 
-it("offers Retry and the starter lessons when the download fails", async () => {
+test("offers Retry and the starter lessons when the download fails", async () => {
   await openOfflineApp();
   await pressContinue();
 
@@ -123,7 +123,7 @@ it("offers Retry and the starter lessons when the download fails", async () => {
   expect(screen.getByText(/starter lessons until Spanish/)).toBeVisible();
 });
 
-it("selects Hard after a purchase", async () => {
+test("selects Hard after a purchase", async () => {
   await openOfflineApp();
   await goToDifficulty();
   await pressControl(/Hard/, "radio");
@@ -133,7 +133,7 @@ it("selects Hard after a purchase", async () => {
   expect(screen.getByRole("radio", { name: /Hard/ })).toBeChecked();
 });
 
-it("leads to Alarms after a denied permission", async () => {
+test("leads to Alarms after a denied permission", async () => {
   const phone = await openOfflineApp();
   phone.permissions.willGrant = false;
 
@@ -146,7 +146,7 @@ it("leads to Alarms after a denied permission", async () => {
   });
 });
 
-it("stays on the last step and says so if the topic cannot be saved", async () => {
+test("stays on the last step and says so if the topic cannot be saved", async () => {
   const phone = await openOfflineApp();
   phone.sqlDriver.failure = "writes";
 
@@ -156,7 +156,7 @@ it("stays on the last step and says so if the topic cannot be saved", async () =
   expect(screen.getByRole("button", { name: "Continue" })).toBeEnabled();
 });
 
-it("starts again after the app is quit halfway", async () => {
+test("starts again after the app is quit halfway", async () => {
   const phone = await openOfflineApp();
   await goToDifficulty();
   screen.unmount();

@@ -11,7 +11,7 @@ import {
 } from "../../support/phone";
 import { readStoredItems, SPANISH } from "../topics/topicPhone";
 
-it("rings on the starter pack after a first launch with no network", async () => {
+test("rings on the starter pack after a first launch with no network", async () => {
   const phone = await createPhone();
   const context = await phone.openApp();
   await finishOnboarding(context, "spanish");
@@ -24,7 +24,7 @@ it("rings on the starter pack after a first launch with no network", async () =>
   );
 });
 
-it("fetches the pack when the app is next opened with a network", async () => {
+test("fetches the pack when the app is next opened with a network", async () => {
   const { server, apiBaseUrl } = await startFixtureServer();
   server.packs = [SPANISH];
   const phone = await createPhone({ apiBaseUrl });
@@ -38,7 +38,7 @@ it("fetches the pack when the app is next opened with a network", async () => {
   expect(await readStoredItems(phone, "spanish")).toEqual(SPANISH.items);
 });
 
-it("completes even if the permission request throws", async () => {
+test("completes even if the permission request throws", async () => {
   const phone = await createPhone();
   const context = await phone.openApp();
   phone.permissions.requestAlarmPermissions = () =>

@@ -17,7 +17,7 @@ const PRO_USER = {
   solvedDays: [{ date: "2027-01-11" }, { date: "2027-01-12" }],
 };
 
-it("still shows Monday and Tuesday's streak on Wednesday at 00:05", async () => {
+test("still shows Monday and Tuesday's streak on Wednesday at 00:05", async () => {
   const phone = await renderTab("Progress", PRO_USER);
 
   await advanceClock(phone, 10 * MINUTE_MS);
@@ -26,7 +26,7 @@ it("still shows Monday and Tuesday's streak on Wednesday at 00:05", async () => 
   expect(screen.getByLabelText("Current streak: 2 days")).toBeOnTheScreen();
 });
 
-it("ends the streak at midnight after a day without a record", async () => {
+test("ends the streak at midnight after a day without a record", async () => {
   const phone = await renderTab("Progress", PRO_USER);
 
   await advanceClock(phone, DAY_MS + 5 * MINUTE_MS);
@@ -35,7 +35,7 @@ it("ends the streak at midnight after a day without a record", async () => {
   expect(screen.getByLabelText("Best streak: 2 days")).toBeOnTheScreen();
 });
 
-it("shows what was learned on a pressed day", async () => {
+test("shows what was learned on a pressed day", async () => {
   await renderTab("Progress", PRO_USER);
 
   await pressControl("Monday, 11 January, First ring");
@@ -44,7 +44,7 @@ it("shows what was learned on a pressed day", async () => {
   expect(screen.queryByText("spanish easy 2")).toBeNull();
 });
 
-it("steps back as far as the first month with a record", async () => {
+test("steps back as far as the first month with a record", async () => {
   await renderTab("Progress", {
     ...PRO_USER,
     solvedDays: [{ date: "2026-12-24", firstRingSolved: false }],
@@ -56,7 +56,7 @@ it("steps back as far as the first month with a record", async () => {
   expect(screen.getByLabelText("Previous month")).toBeDisabled();
 });
 
-it("jumps to the first recorded month of a chosen year", async () => {
+test("jumps to the first recorded month of a chosen year", async () => {
   await renderTab("Progress", {
     ...PRO_USER,
     solvedDays: [{ date: "2020-06-15" }],
@@ -68,13 +68,13 @@ it("jumps to the first recorded month of a chosen year", async () => {
   expect(screen.getByText("June 2020")).toBeOnTheScreen();
 });
 
-it("shows the empty state before the first solve", async () => {
+test("shows the empty state before the first solve", async () => {
   await renderTab("Progress", { isPro: true });
 
   expect(screen.getByText("Your first morning is ahead")).toBeOnTheScreen();
 });
 
-it("reloads on focus, and recovers from a failure with Retry", async () => {
+test("reloads on focus, and recovers from a failure with Retry", async () => {
   const phone = await renderTab("Progress", PRO_USER);
   await openTab("Settings");
   phone.sqlDriver.failure = "all";
@@ -89,7 +89,7 @@ it("reloads on focus, and recovers from a failure with Retry", async () => {
 describe("for a free user", () => {
   const FREE_USER = { ...PRO_USER, isPro: false };
 
-  it("shows a marked sample in place of the history", async () => {
+  test("shows a marked sample in place of the history", async () => {
     await renderTab("Progress", FREE_USER);
 
     expect(screen.getByText("Sample, not your data")).toBeOnTheScreen();
@@ -98,7 +98,7 @@ describe("for a free user", () => {
     ).toBeNull();
   });
 
-  it("shows the kept history after a purchase", async () => {
+  test("shows the kept history after a purchase", async () => {
     await renderTab("Progress", FREE_USER);
 
     await pressControl("Unlock with Pro");
@@ -123,13 +123,13 @@ describe("a topic's learned items", () => {
     fireEvent.changeText(screen.getByPlaceholderText(/^Search/), query);
   }
 
-  it("are listed newest first", async () => {
+  test("are listed newest first", async () => {
     await openLearnedItems();
 
     expect(listTerms()).toEqual(["spanish easy 2", "spanish easy 1"]);
   });
 
-  it("are filtered by the query", async () => {
+  test("are filtered by the query", async () => {
     await openLearnedItems();
 
     enterQuery("MÉANING 1");
@@ -137,7 +137,7 @@ describe("a topic's learned items", () => {
     expect(listTerms()).toEqual(["spanish easy 1"]);
   });
 
-  it("say so when nothing matches", async () => {
+  test("say so when nothing matches", async () => {
     await openLearnedItems();
 
     enterQuery("zebra");
@@ -145,7 +145,7 @@ describe("a topic's learned items", () => {
     expect(screen.getByText("No matches")).toBeOnTheScreen();
   });
 
-  it("close when Pro lapses", async () => {
+  test("close when Pro lapses", async () => {
     const phone = await openLearnedItems();
 
     phone.billing.lapse();
@@ -168,14 +168,14 @@ describe("the Solved screen", () => {
     await screen.findByText("Solved on first ring");
   }
 
-  it("shows a Pro user the streak with today in it", async () => {
+  test("shows a Pro user the streak with today in it", async () => {
     await solveAlarm(true);
 
     expect(await screen.findByText("2-day streak")).toBeOnTheScreen();
     expect(screen.getByLabelText(/Today, First ring/)).toBeOnTheScreen();
   });
 
-  it("shows a free user no streak", async () => {
+  test("shows a free user no streak", async () => {
     await solveAlarm(false);
 
     expect(screen.queryByText(/streak/)).toBeNull();

@@ -4,7 +4,7 @@ import {
   getMonthWeeks,
 } from "../../../src/features/progress/services/calendarDates";
 
-it.each([
+test.each([
   [0, "2026-12-27", 6],
   [1, "2026-12-28", 5],
   [6, "2026-12-26", 6],
@@ -18,10 +18,10 @@ it.each([
   },
 );
 
-it("steps back across a year's end", () => {
+test("steps back across a year's end", () => {
   expect(addMonths("2027-01", -1)).toBe("2026-12");
 });
 
-it("ends a leap February on the 29th", () => {
+test("ends a leap February on the 29th", () => {
   expect(getLastDate("2028-02")).toBe("2028-02-29");
 });

@@ -33,7 +33,7 @@ function buildSolvedDays(dayCount: number) {
   }));
 }
 
-it("dates a record by the local day on which the alarm fired", async () => {
+test("dates a record by the local day on which the alarm fired", async () => {
   const phone = await createUserPhone({
     timeZone: "Asia/Tokyo",
     alarms: [{ hour: 6, minute: 30 }],
@@ -45,7 +45,7 @@ it("dates a record by the local day on which the alarm fired", async () => {
   expect([...dayStatuses]).toEqual([["2027-01-12", "firstRing"]]);
 });
 
-it("counts three days across Berlin's DST change", async () => {
+test("counts three days across Berlin's DST change", async () => {
   const phone = await createUserPhone({
     now: "2027-03-27T00:00:00Z",
     timeZone: "Europe/Berlin",
@@ -60,7 +60,7 @@ it("counts three days across Berlin's DST change", async () => {
   expect(streaks).toEqual({ current: 3, best: 3 });
 });
 
-it("counts a date with a first-ring solve and a solve after two returns", async () => {
+test("counts a date with a first-ring solve and a solve after two returns", async () => {
   const phone = await createUserPhone({
     isPro: true,
     alarms: [{ hour: 7 }, { hour: 14 }],
@@ -79,7 +79,7 @@ it("counts a date with a first-ring solve and a solve after two returns", async 
   expect(streaks.current).toBe(1);
 });
 
-it("keeps the count of a removed topic", async () => {
+test("keeps the count of a removed topic", async () => {
   const phone = await createUserPhone({
     isPro: true,
     packs: [buildPack(), buildPack({ id: "french" })],
@@ -95,7 +95,7 @@ it("keeps the count of a removed topic", async () => {
   ]);
 });
 
-it("counts a reviewed item once", async () => {
+test("counts a reviewed item once", async () => {
   const phone = await createUserPhone();
   await phone.sqlDriver.executeBatch([
     ...buildRetirementStatements(buildItem(), "2027-01-10T07:00:00.000Z", 1),
@@ -107,7 +107,7 @@ it("counts a reviewed item once", async () => {
   expect(topics).toEqual([{ topicId: "spanish", learnedCount: 1 }]);
 });
 
-it("returns the streaks when the checkpoint cannot be written", async () => {
+test("returns the streaks when the checkpoint cannot be written", async () => {
   const phone = await createUserPhone({ solvedDays: buildSolvedDays(3) });
   phone.sqlDriver.failure = "writes";
 
@@ -116,7 +116,7 @@ it("returns the streaks when the checkpoint cannot be written", async () => {
   expect(streaks).toEqual({ current: 3, best: 3 });
 });
 
-it("reads as many rows for ten years of history as for one", async () => {
+test("reads as many rows for ten years of history as for one", async () => {
   const countReadRows = async (dayCount: number) => {
     const phone = await createUserPhone({
       solvedDays: buildSolvedDays(dayCount),
@@ -133,7 +133,7 @@ it("reads as many rows for ten years of history as for one", async () => {
   expect(await countReadRows(3650)).toBe(await countReadRows(365));
 });
 
-it("agrees with getStreaks however records and clock changes interleave", async () => {
+test("agrees with getStreaks however records and clock changes interleave", async () => {
   const phone = await createUserPhone();
   const dateArbitrary = fc.nat(8).map((offset) => addDays(TODAY, offset));
   const stepArbitrary = fc.record({

@@ -14,7 +14,7 @@ const searchItems = createItemSearch(
   })),
 );
 
-it.each([
+test.each([
   ["ignores case and accents in a term", "despues", ["Después"]],
   ["ignores case and accents in the query", " WÁTER ", ["l'eau"]],
   ["accepts a typographic apostrophe", "l’eau", ["l'eau"]],

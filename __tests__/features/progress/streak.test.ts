@@ -10,15 +10,15 @@ function buildRecords(dates: string[], firstRingSolved = true) {
 
 const MONDAY_AND_TUESDAY = buildRecords(["2027-01-11", "2027-01-12"]);
 
-it("is zero without records", () => {
+test("is zero without records", () => {
   expect(getStreaks([], "2027-01-11")).toEqual({ current: 0, best: 0 });
 });
 
-it("ends today", () => {
+test("ends today", () => {
   expect(getStreaks(MONDAY_AND_TUESDAY, "2027-01-12").current).toBe(2);
 });
 
-it("ends yesterday while today has no counting record", () => {
+test("ends yesterday while today has no counting record", () => {
   const records = [
     ...MONDAY_AND_TUESDAY,
     ...buildRecords(["2027-01-13"], false),
@@ -27,14 +27,14 @@ it("ends yesterday while today has no counting record", () => {
   expect(getStreaks(records, "2027-01-13").current).toBe(2);
 });
 
-it("keeps only the best streak after a whole day without a record", () => {
+test("keeps only the best streak after a whole day without a record", () => {
   expect(getStreaks(MONDAY_AND_TUESDAY, "2027-01-14")).toEqual({
     current: 0,
     best: 2,
   });
 });
 
-it("is broken by a day that was solved after a return", () => {
+test("is broken by a day that was solved after a return", () => {
   const records = [
     ...buildRecords(["2027-01-09", "2027-01-10", "2027-01-12"]),
     ...buildRecords(["2027-01-11"], false),
@@ -43,19 +43,19 @@ it("is broken by a day that was solved after a return", () => {
   expect(getStreaks(records, "2027-01-12")).toEqual({ current: 1, best: 2 });
 });
 
-it("counts a date with two first-ring records once", () => {
+test("counts a date with two first-ring records once", () => {
   const records = buildRecords(["2027-01-11", "2027-01-11"]);
 
   expect(getStreaks(records, "2027-01-11").current).toBe(1);
 });
 
-it("accepts records in any order", () => {
+test("accepts records in any order", () => {
   const records = buildRecords(["2027-01-12", "2027-01-10", "2027-01-11"]);
 
   expect(getStreaks(records, "2027-01-12").current).toBe(3);
 });
 
-it.each([
+test.each([
   ["a year's end", ["2026-12-31", "2027-01-01"]],
   ["a leap day", ["2028-02-28", "2028-02-29", "2028-03-01"]],
 ])("continues across %s", (_, dates) => {
@@ -64,7 +64,7 @@ it.each([
   );
 });
 
-it("leaves records after today out of the current streak", () => {
+test("leaves records after today out of the current streak", () => {
   const records = [...MONDAY_AND_TUESDAY, ...buildRecords(["2027-06-01"])];
 
   expect(getStreaks(records, "2027-01-12").current).toBe(2);

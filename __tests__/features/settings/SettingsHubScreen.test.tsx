@@ -19,7 +19,7 @@ function getSettings(phone: FakePhone) {
 }
 
 describe("the pickers", () => {
-  it.each([
+  test.each([
     ["Lesson language", "Español", { explainLang: "es" }],
     ["Difficulty", "Normal", { difficulty: "normal" }],
     ["Theme", "Dark", { theme: "dark" }],
@@ -32,7 +32,7 @@ describe("the pickers", () => {
     expect(getSettings(phone)).toMatchObject(expectedSettings);
   });
 
-  it("open the paywall for Hard, and keep the level", async () => {
+  test("open the paywall for Hard, and keep the level", async () => {
     const phone = await renderTab("Settings");
 
     await pressControl("Difficulty");
@@ -42,7 +42,7 @@ describe("the pickers", () => {
     expect(getSettings(phone).difficulty).toBe("easy");
   });
 
-  it("select Hard once it is bought", async () => {
+  test("select Hard once it is bought", async () => {
     const phone = await renderTab("Settings");
     await pressControl("Difficulty");
     await pressControl("Hard", "radio");
@@ -52,7 +52,7 @@ describe("the pickers", () => {
     expect(getSettings(phone).difficulty).toBe("hard");
   });
 
-  it("show a failed save and the previous value", async () => {
+  test("show a failed save and the previous value", async () => {
     const phone = await renderTab("Settings");
     phone.keyValueStore.isReadOnly = true;
 
@@ -67,7 +67,7 @@ describe("the pickers", () => {
 });
 
 describe("the subscription", () => {
-  it("shows the plan and its expiry date", async () => {
+  test("shows the plan and its expiry date", async () => {
     await renderTab("Settings", { isPro: true });
 
     expect(
@@ -75,7 +75,7 @@ describe("the subscription", () => {
     ).toBeOnTheScreen();
   });
 
-  it("shows the level and the topic that apply after a lapse", async () => {
+  test("shows the level and the topic that apply after a lapse", async () => {
     const phone = await renderTab("Settings", {
       isPro: true,
       settings: { difficulty: "hard" },
@@ -90,7 +90,7 @@ describe("the subscription", () => {
     expect(screen.getByText("1 of 2 active")).toBeOnTheScreen();
   });
 
-  it("asks to go online when the cache is too old", async () => {
+  test("asks to go online when the cache is too old", async () => {
     const phone = await renderTab("Settings", { isPro: true });
     phone.billing.isStoreAvailable = false;
 
@@ -99,7 +99,7 @@ describe("the subscription", () => {
     expect(screen.getByText("Pro is paused")).toBeOnTheScreen();
   });
 
-  it("is restored", async () => {
+  test("is restored", async () => {
     const phone = await renderTab("Settings");
     phone.billing.subscribe("pro_monthly");
 
@@ -108,7 +108,7 @@ describe("the subscription", () => {
     expect(await screen.findByText(/^Monthly · Active/)).toBeOnTheScreen();
   });
 
-  it("reports a restore that times out", async () => {
+  test("reports a restore that times out", async () => {
     const phone = await renderTab("Settings");
     phone.billing.isUnresponsive = true;
     await pressControl("Restore purchases");
@@ -118,7 +118,7 @@ describe("the subscription", () => {
     expect(screen.getByText(/Couldn’t reach the store/)).toBeOnTheScreen();
   });
 
-  it("opens the store's management page", async () => {
+  test("opens the store's management page", async () => {
     const phone = await renderTab("Settings", { isPro: true });
 
     await pressControl("Manage subscription");
@@ -126,7 +126,7 @@ describe("the subscription", () => {
     expect(phone.billing.managementOpenCount).toBe(1);
   });
 
-  it("reports a management page that cannot be opened", async () => {
+  test("reports a management page that cannot be opened", async () => {
     const phone = await renderTab("Settings", { isPro: true });
     phone.billing.isStoreAvailable = false;
 
@@ -136,7 +136,7 @@ describe("the subscription", () => {
   });
 });
 
-it.each([
+test.each([
   [{}, "All set"],
   [{ alarmVolume: "warning" }, "1 thing to check"],
   [{ alarmVolume: "warning", notifications: "blocked" }, "Needs fixing"],
@@ -149,7 +149,7 @@ it.each([
   expect(screen.getByText(summary)).toBeOnTheScreen();
 });
 
-it("tells the user to lock the phone for a test alarm", async () => {
+test("tells the user to lock the phone for a test alarm", async () => {
   await renderTab("Settings");
 
   await pressControl("Try an alarm now");
@@ -157,7 +157,7 @@ it("tells the user to lock the phone for a test alarm", async () => {
   expect(await screen.findByText(/Lock your phone/)).toBeOnTheScreen();
 });
 
-it("rings the test alarm after 10 seconds", async () => {
+test("rings the test alarm after 10 seconds", async () => {
   const phone = await renderTab("Settings");
   await pressControl("Try an alarm now");
 
@@ -166,7 +166,7 @@ it("rings the test alarm after 10 seconds", async () => {
   expect(getSession(phone)).toMatchObject({ state: "ringing", isTest: true });
 });
 
-it("shows the version on About", async () => {
+test("shows the version on About", async () => {
   await renderTab("Settings");
 
   await pressControl("About");
@@ -174,7 +174,7 @@ it("shows the version on About", async () => {
   expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
 });
 
-it("opens the text of a licence", async () => {
+test("opens the text of a licence", async () => {
   await renderTab("Settings");
   await pressControl("About");
   await pressControl("Open-source licences");

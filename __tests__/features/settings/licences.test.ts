@@ -3,7 +3,7 @@ import licences from "../../../src/generated/licences.json";
 
 const names = licences.works.map(({ name }) => name);
 
-it("lists every production dependency and font", () => {
+test("lists every production dependency and font", () => {
   expect(names).toEqual(
     expect.arrayContaining([
       ...Object.keys(dependencies),
@@ -14,11 +14,11 @@ it("lists every production dependency and font", () => {
   );
 });
 
-it("lists no build tool", () => {
+test("lists no build tool", () => {
   expect(names.filter((name) => /^(metro|jest|vite)$/.test(name))).toEqual([]);
 });
 
-it("has a licence name and text for every work", () => {
+test("has a licence name and text for every work", () => {
   const incompleteWorks = licences.works.filter(
     ({ licence, textIndex }) => !licence || !licences.texts[textIndex],
   );

@@ -33,7 +33,7 @@ async function launchWithStoredSettings(json: string) {
   return phone;
 }
 
-it("keeps the settings across a relaunch", async () => {
+test("keeps the settings across a relaunch", async () => {
   const phone = await createUserPhone();
   await updateUserSettings(getContext(phone), CUSTOM_SETTINGS);
 
@@ -42,7 +42,7 @@ it("keeps the settings across a relaunch", async () => {
   expect(getSettings(phone)).toEqual(CUSTOM_SETTINGS);
 });
 
-it("takes the default lesson language from the phone", async () => {
+test("takes the default lesson language from the phone", async () => {
   const phone = await createPhone();
   phone.device.locale.languageCodes = ["de", "es"];
 
@@ -51,7 +51,7 @@ it("takes the default lesson language from the phone", async () => {
   expect(getSettings(phone).explainLang).toBe("es");
 });
 
-it.each<[keyof UserSettings, unknown]>([
+test.each<[keyof UserSettings, unknown]>([
   ["explainLang", "xx"],
   ["difficulty", 3],
   ["sleepVolume", 1.5],
@@ -69,7 +69,7 @@ it.each<[keyof UserSettings, unknown]>([
   });
 });
 
-it.each(["{broken", "null", "[]", ""])(
+test.each(["{broken", "null", "[]", ""])(
   "uses the defaults when the stored text is %p",
   async (json) => {
     const phone = await launchWithStoredSettings(json);
@@ -78,7 +78,7 @@ it.each(["{broken", "null", "[]", ""])(
   },
 );
 
-it("rings with corrupt settings", async () => {
+test("rings with corrupt settings", async () => {
   const phone = await createUserPhone({ alarms: [{}] });
   phone.forceQuit();
   phone.keyValueStore.values.set("settings", "{broken");
@@ -88,7 +88,7 @@ it("rings with corrupt settings", async () => {
   expect(getPlayingSources(phone)).toEqual(["first_light"]);
 });
 
-it("reverts and rejects a change that cannot be stored", async () => {
+test("reverts and rejects a change that cannot be stored", async () => {
   const phone = await createUserPhone({ settings: CUSTOM_SETTINGS });
   phone.keyValueStore.isReadOnly = true;
 
@@ -98,7 +98,7 @@ it("reverts and rejects a change that cannot be stored", async () => {
   expect(getSettings(phone)).toEqual(CUSTOM_SETTINGS);
 });
 
-it("reverts both of two overlapping changes that fail", async () => {
+test("reverts both of two overlapping changes that fail", async () => {
   const phone = await createUserPhone({ settings: CUSTOM_SETTINGS });
   phone.keyValueStore.isReadOnly = true;
 
@@ -110,7 +110,7 @@ it("reverts both of two overlapping changes that fail", async () => {
   expect(getSettings(phone)).toEqual(CUSTOM_SETTINGS);
 });
 
-it("keeps a stored change when an overlapping earlier one fails", async () => {
+test("keeps a stored change when an overlapping earlier one fails", async () => {
   const phone = await createUserPhone({ settings: CUSTOM_SETTINGS });
   jest
     .spyOn(phone.keyValueStore, "setItem")

@@ -33,7 +33,7 @@ async function lapsePro(phone: FakePhone) {
   await emitForeground(phone);
 }
 
-it("marks a selected sound as downloaded without playing it", async () => {
+test("marks a selected sound as downloaded without playing it", async () => {
   const { phone } = await openSleepTab();
 
   await pressControl("Ocean, not downloaded", "radio");
@@ -42,7 +42,7 @@ it("marks a selected sound as downloaded without playing it", async () => {
   expect(listAudibleSounds(phone)).toEqual([]);
 });
 
-it("counts the remaining time down", async () => {
+test("counts the remaining time down", async () => {
   const { phone } = await openSleepTab();
   await selectTimer(/15 min/);
   await pressPlay();
@@ -52,7 +52,7 @@ it("counts the remaining time down", async () => {
   expect(screen.getByRole("timer")).toHaveTextContent("Rain12:10left");
 });
 
-it("stops the sound with Stop", async () => {
+test("stops the sound with Stop", async () => {
   const { phone } = await openSleepTab();
   await pressPlay();
 
@@ -62,7 +62,7 @@ it("stops the sound with Stop", async () => {
   expect(screen.getByRole("button", { name: "Play" })).toBeOnTheScreen();
 });
 
-it("applies the volume at once and keeps it for the next launch", async () => {
+test("applies the volume at once and keeps it for the next launch", async () => {
   const { phone } = await openSleepTab();
   await pressPlay();
 
@@ -78,7 +78,7 @@ it("applies the volume at once and keeps it for the next launch", async () => {
   );
 });
 
-it("shows the awaited alarm and follows its edits", async () => {
+test("shows the awaited alarm and follows its edits", async () => {
   const { context } = await openSleepTab({ alarms: [{ hour: 7 }] });
   await selectTimer(/Until alarm/);
 
@@ -96,7 +96,7 @@ it("shows the awaited alarm and follows its edits", async () => {
   expect(screen.getByRole("timer")).toHaveTextContent(/23:00:00/);
 });
 
-it("explains the until-alarm timer when no alarm is set", async () => {
+test("explains the until-alarm timer when no alarm is set", async () => {
   const { context } = await openSleepTab();
 
   await act(() => selectMode(context, "untilAlarm"));
@@ -106,7 +106,7 @@ it("explains the until-alarm timer when no alarm is set", async () => {
   ).toBeOnTheScreen();
 });
 
-it("downloads with Retry after a failure", async () => {
+test("downloads with Retry after a failure", async () => {
   const { phone } = await openSleepTab();
   phone.isOnline = false;
   await pressControl(/^Forest/, "radio");
@@ -118,7 +118,7 @@ it("downloads with Retry after a failure", async () => {
   expect(await screen.findByLabelText("Forest")).toBeOnTheScreen();
 });
 
-it("says that a sound could not start", async () => {
+test("says that a sound could not start", async () => {
   const { phone } = await openSleepTab();
   phone.audioPlayer.shouldFail = true;
 
@@ -127,7 +127,7 @@ it("says that a sound could not start", async () => {
   expect(await screen.findByRole("alert")).toHaveTextContent(/interrupted/);
 });
 
-it("stops, reports and explains a playback error", async () => {
+test("stops, reports and explains a playback error", async () => {
   const { phone } = await openSleepTab();
   await pressPlay();
 
@@ -142,7 +142,7 @@ it("stops, reports and explains a playback error", async () => {
   expect([listAudibleSounds(phone), phone.notifier.sleep]).toEqual([[], null]);
 });
 
-it.each([
+test.each([
   ["button", "Unlock with Pro"],
   ["radio", "Rain, needs Pro"],
 ] as const)(
@@ -156,7 +156,7 @@ it.each([
   },
 );
 
-it("plays on through a lapse of Pro, and locks once stopped", async () => {
+test("plays on through a lapse of Pro, and locks once stopped", async () => {
   const { phone } = await openSleepTab();
   await pressPlay();
 

@@ -16,7 +16,7 @@ import {
 } from "./sleepPhone";
 
 describe("an alarm", () => {
-  it.each(["60m", "untilAlarm"] as const)(
+  test.each(["60m", "untilAlarm"] as const)(
     "stops a sound with the %s timer",
     async (mode) => {
       const { phone } = await createSleepPhone({
@@ -32,7 +32,7 @@ describe("an alarm", () => {
     },
   );
 
-  it("stops a sound mid-fade", async () => {
+  test("stops a sound mid-fade", async () => {
     const { phone } = await createSleepPhone({
       alarms: [{ hour: 6, minute: 16 }],
     });
@@ -46,7 +46,7 @@ describe("an alarm", () => {
     expect(listAudibleSounds(phone)).toEqual([DEFAULT_RING_SOUND]);
   });
 
-  it("cancels a sound that is still downloading", async () => {
+  test("cancels a sound that is still downloading", async () => {
     const { phone, context, server } = await createSleepPhone({
       alarms: [{ hour: 6, minute: 1 }],
     });
@@ -60,7 +60,7 @@ describe("an alarm", () => {
     expect(listAudibleSounds(phone)).toEqual([DEFAULT_RING_SOUND]);
   });
 
-  it("rings although the sleep sound cannot be stopped", async () => {
+  test("rings although the sleep sound cannot be stopped", async () => {
     const { phone } = await createSleepPhone({
       alarms: [{ hour: 6, minute: 5 }],
     });
@@ -77,7 +77,7 @@ describe("an alarm", () => {
     expect(listAudibleSounds(phone)).toEqual([DEFAULT_RING_SOUND]);
   });
 
-  it("keeps a sound from starting while it waits to return", async () => {
+  test("keeps a sound from starting while it waits to return", async () => {
     const { phone, context } = await createSleepPhone({ alarms: [{}] });
     await advanceTo(phone, "2027-01-11T07:00:00Z");
     await phone.pressVolumeKey();
@@ -87,7 +87,7 @@ describe("an alarm", () => {
     expect(listAudibleSounds(phone)).toEqual([]);
   });
 
-  it("leaves the sound stopped once it is solved", async () => {
+  test("leaves the sound stopped once it is solved", async () => {
     const { phone } = await createSleepPhone({
       alarms: [{ hour: 6, minute: 5 }],
     });
@@ -101,7 +101,7 @@ describe("an alarm", () => {
 });
 
 describe("the notification", () => {
-  it("names the sound and the time of the fade", async () => {
+  test("names the sound and the time of the fade", async () => {
     const { phone } = await createSleepPhone();
 
     await playSleepSound(phone, "brown-noise");
@@ -112,7 +112,7 @@ describe("the notification", () => {
     });
   });
 
-  it("is not posted again on each step of the fade", async () => {
+  test("is not posted again on each step of the fade", async () => {
     const { phone } = await createSleepPhone();
     const showSleep = jest.spyOn(phone.notifier, "showSleep");
     await playSleepSound(phone, "rain");
@@ -122,7 +122,7 @@ describe("the notification", () => {
     expect(showSleep).toHaveBeenCalledTimes(1);
   });
 
-  it("stops the sound with its Stop action", async () => {
+  test("stops the sound with its Stop action", async () => {
     const { phone } = await createSleepPhone();
     await playSleepSound(phone, "rain");
 
@@ -132,7 +132,7 @@ describe("the notification", () => {
     expect(phone.notifier.sleep).toBeNull();
   });
 
-  it("does not keep the sound from playing when the OS refuses it", async () => {
+  test("does not keep the sound from playing when the OS refuses it", async () => {
     const { phone } = await createSleepPhone();
     jest
       .spyOn(phone.notifier, "showSleep")
@@ -145,7 +145,7 @@ describe("the notification", () => {
 });
 
 describe("overlapping actions", () => {
-  it("play only the last selected sound", async () => {
+  test("play only the last selected sound", async () => {
     const { phone, context, server } = await createSleepPhone();
     await playSleepSound(phone, "rain");
     server.setFault({ type: "delay", delayMs: 200 }, /forest/);
@@ -158,7 +158,7 @@ describe("overlapping actions", () => {
     expect(listAudibleSounds(phone)).toEqual(["fan"]);
   });
 
-  it("release a sound that finishes loading after Stop", async () => {
+  test("release a sound that finishes loading after Stop", async () => {
     const { phone, context } = await createSleepPhone();
     const { audioPlayer } = phone;
     const playFile = audioPlayer.playFile.bind(audioPlayer);
@@ -174,7 +174,7 @@ describe("overlapping actions", () => {
 });
 
 describe("a relaunch", () => {
-  it("is stopped although a sound was playing yesterday", async () => {
+  test("is stopped although a sound was playing yesterday", async () => {
     const { phone } = await createSleepPhone();
     await playSleepSound(phone, "rain");
     phone.forceQuit();
@@ -186,7 +186,7 @@ describe("a relaunch", () => {
     expect(listAudibleSounds(phone)).toEqual([]);
   });
 
-  it("keeps the selected sound and timer", async () => {
+  test("keeps the selected sound and timer", async () => {
     const { phone } = await createSleepPhone();
     await playSleepSound(phone, "fan", "untilAlarm");
     phone.forceQuit();
@@ -201,7 +201,7 @@ describe("a relaunch", () => {
 });
 
 describe("a free user", () => {
-  it("gets the paywall and no download", async () => {
+  test("gets the paywall and no download", async () => {
     const { phone, context } = await createSleepPhone({ isPro: false });
 
     await startSleep(context);

@@ -25,7 +25,7 @@ import {
 } from "./sleepPhone";
 
 describe("a fixed timer", () => {
-  it.each([
+  test.each([
     ["15m", 15 * MINUTE_MS],
     ["60m", HOUR_MS],
   ] as const)(
@@ -41,7 +41,7 @@ describe("a fixed timer", () => {
     },
   );
 
-  it("is at half volume at 15:05 with the phone locked", async () => {
+  test("is at half volume at 15:05 with the phone locked", async () => {
     const { phone } = await createSleepPhone();
     await playSleepSound(phone, "rain");
     await phone.leaveApp();
@@ -51,7 +51,7 @@ describe("a fixed timer", () => {
     expect(getVolume(phone)).toBeCloseTo(SLEEP_VOLUME / 2);
   });
 
-  it("is stopped at 15:10 with the phone locked", async () => {
+  test("is stopped at 15:10 with the phone locked", async () => {
     const { phone } = await createSleepPhone();
     await playSleepSound(phone, "rain");
     await phone.leaveApp();
@@ -62,7 +62,7 @@ describe("a fixed timer", () => {
     expect(phone.notifier.sleep).toBeNull();
   });
 
-  it("fades linearly from the user's volume", async () => {
+  test("fades linearly from the user's volume", async () => {
     const { phone } = await createSleepPhone();
     await playSleepSound(phone, "rain");
     await phone.clock.advanceBy(15 * MINUTE_MS);
@@ -73,7 +73,7 @@ describe("a fixed timer", () => {
     }
   });
 
-  it("leaves sleepVolume unchanged by the fade", async () => {
+  test("leaves sleepVolume unchanged by the fade", async () => {
     const { phone, context } = await createSleepPhone();
     await playSleepSound(phone, "rain");
 
@@ -82,7 +82,7 @@ describe("a fixed timer", () => {
     expect(context.store.get(userSettingsAtom).sleepVolume).toBe(SLEEP_VOLUME);
   });
 
-  it("does not raise the volume when the clock moves back mid-fade", async () => {
+  test("does not raise the volume when the clock moves back mid-fade", async () => {
     const { phone } = await createSleepPhone();
     await playSleepSound(phone, "rain");
     await advanceTo(phone, "2027-01-11T06:15:05Z");
@@ -93,7 +93,7 @@ describe("a fixed timer", () => {
     expect(getVolume(phone)).toBeCloseTo(SLEEP_VOLUME / 2);
   });
 
-  it("applies the fade to a volume that is set during it", async () => {
+  test("applies the fade to a volume that is set during it", async () => {
     const { phone, context } = await createSleepPhone();
     await playSleepSound(phone, "rain");
     await advanceTo(phone, "2027-01-11T06:15:05Z");
@@ -103,7 +103,7 @@ describe("a fixed timer", () => {
     expect(getVolume(phone)).toBeCloseTo(0.2);
   });
 
-  it("continues across a change of sound", async () => {
+  test("continues across a change of sound", async () => {
     const { phone, context } = await createSleepPhone();
     await playSleepSound(phone, "rain");
     await phone.clock.advanceBy(10 * MINUTE_MS);
@@ -115,7 +115,7 @@ describe("a fixed timer", () => {
     expect(getVolume(phone)).toBeCloseTo(SLEEP_VOLUME / 2);
   });
 
-  it("restarts at full volume when a timer is selected mid-fade", async () => {
+  test("restarts at full volume when a timer is selected mid-fade", async () => {
     const { phone, context } = await createSleepPhone();
     await playSleepSound(phone, "rain");
     await advanceTo(phone, "2027-01-11T06:15:05Z");
@@ -128,7 +128,7 @@ describe("a fixed timer", () => {
 });
 
 describe("the until-alarm timer", () => {
-  it("plays at full volume until the alarm", async () => {
+  test("plays at full volume until the alarm", async () => {
     const { phone } = await createSleepPhone({ alarms: [{ hour: 14 }] });
     await playSleepSound(phone, "ocean", "untilAlarm");
 
@@ -138,7 +138,7 @@ describe("the until-alarm timer", () => {
     expect(getVolume(phone)).toBe(SLEEP_VOLUME);
   });
 
-  it("follows an edit of the alarm", async () => {
+  test("follows an edit of the alarm", async () => {
     const { phone, context } = await createSleepPhone({
       alarms: [{ hour: 7 }],
     });
@@ -151,7 +151,7 @@ describe("the until-alarm timer", () => {
     expect(phone.notifier.sleep?.body).toBe("Stops for your alarm, 9:00 AM");
   });
 
-  it("waits for the next alarm when the awaited one is deleted", async () => {
+  test("waits for the next alarm when the awaited one is deleted", async () => {
     const { phone, context } = await createSleepPhone({
       alarms: [{ hour: 7 }, { hour: 10 }],
     });
@@ -162,7 +162,7 @@ describe("the until-alarm timer", () => {
     expect(phone.notifier.sleep?.body).toBe("Stops for your alarm, 10:00 AM");
   });
 
-  it("fades one hour after the last alarm is deleted", async () => {
+  test("fades one hour after the last alarm is deleted", async () => {
     const { phone, context } = await createSleepPhone({
       alarms: [{ hour: 14 }],
     });
@@ -175,7 +175,7 @@ describe("the until-alarm timer", () => {
     expect(getVolume(phone)).toBeCloseTo(SLEEP_VOLUME / 2);
   });
 
-  it("waits for an alarm that is set after the sound started", async () => {
+  test("waits for an alarm that is set after the sound started", async () => {
     const { phone, context } = await createSleepPhone();
     await playSleepSound(phone, "ocean", "untilAlarm");
 

@@ -31,7 +31,7 @@ async function timeOutDownload(phone: FakePhone, server: FixtureServer) {
   await start;
 }
 
-it("plays a downloaded sound offline after a relaunch", async () => {
+test("plays a downloaded sound offline after a relaunch", async () => {
   const { phone, context } = await createSleepPhone();
   await selectSound(context, "rain");
   phone.forceQuit();
@@ -42,7 +42,7 @@ it("plays a downloaded sound offline after a relaunch", async () => {
   expect(listAudibleSounds(phone)).toEqual(["rain"]);
 });
 
-it("downloads once when Play is pressed during the download", async () => {
+test("downloads once when Play is pressed during the download", async () => {
   const { phone, context, server } = await createSleepPhone();
 
   await Promise.all([selectSound(context, "rain"), startSleep(context)]);
@@ -51,7 +51,7 @@ it("downloads once when Play is pressed during the download", async () => {
   expect(countDownloads(server)).toBe(1);
 });
 
-it("downloads a missing file again", async () => {
+test("downloads a missing file again", async () => {
   const { phone, context } = await createSleepPhone();
   await selectSound(context, "rain");
   phone.fileStore.files.clear();
@@ -61,7 +61,7 @@ it("downloads a missing file again", async () => {
   expect(listAudibleSounds(phone)).toEqual(["rain"]);
 });
 
-it("downloads a corrupt file again", async () => {
+test("downloads a corrupt file again", async () => {
   const { phone, context } = await createSleepPhone();
   await selectSound(context, "rain");
   phone.fileStore.files.forEach((bytes) => bytes.fill(0));
@@ -71,7 +71,7 @@ it("downloads a corrupt file again", async () => {
   expect(listAudibleSounds(phone)).toEqual(["rain"]);
 });
 
-it("does not list a sound whose file a backup did not restore", async () => {
+test("does not list a sound whose file a backup did not restore", async () => {
   const { phone, context } = await createSleepPhone();
   await selectSound(context, "rain");
   phone.forceQuit();
@@ -82,7 +82,7 @@ it("does not list a sound whose file a backup did not restore", async () => {
   expect(store.get(storedDigestsAtom)).toEqual({});
 });
 
-it.each<[FixtureFault, string]>([
+test.each<[FixtureFault, string]>([
   [{ type: "status", status: 404 }, "server"],
   [{ type: "status", status: 500 }, "server"],
   [{ type: "disconnect" }, "server"],
@@ -101,7 +101,7 @@ it.each<[FixtureFault, string]>([
   expect(phone.fileStore.files.size).toBe(0);
 });
 
-it("fails a stalled download after the timeout", async () => {
+test("fails a stalled download after the timeout", async () => {
   const { phone, context, server } = await createSleepPhone();
 
   await timeOutDownload(phone, server);
@@ -112,7 +112,7 @@ it("fails a stalled download after the timeout", async () => {
   });
 });
 
-it("stays failed when a progress event arrives after the timeout", async () => {
+test("stays failed when a progress event arrives after the timeout", async () => {
   const { phone, context, server } = await createSleepPhone();
   const downloadFile = jest.spyOn(phone.fileStore, "downloadFile");
   await timeOutDownload(phone, server);
@@ -122,7 +122,7 @@ it("stays failed when a progress event arrives after the timeout", async () => {
   expect(context.store.get(soundDownloadsAtom).rain?.state).toBe("failed");
 });
 
-it("keeps playing the current sound when the next one cannot be downloaded", async () => {
+test("keeps playing the current sound when the next one cannot be downloaded", async () => {
   const { phone, context } = await createSleepPhone();
   await playSleepSound(phone, "rain");
   phone.isOnline = false;
@@ -141,7 +141,7 @@ describe("a sound that staff replaced", () => {
     return setup;
   }
 
-  it("replaces the stored file on its next use", async () => {
+  test("replaces the stored file on its next use", async () => {
     const { phone, context } = await createPhoneWithOutdatedRain();
 
     await startSleep(context);
@@ -150,7 +150,7 @@ describe("a sound that staff replaced", () => {
     expect(phone.fileStore.files.size).toBe(1);
   });
 
-  it("plays in its stored version when the update fails", async () => {
+  test("plays in its stored version when the update fails", async () => {
     const { phone, context } = await createPhoneWithOutdatedRain();
     phone.isOnline = false;
 

@@ -33,7 +33,7 @@ function findToast(text: RegExp) {
   return screen.findAllByText(text);
 }
 
-it("lists the tapped feature first", async () => {
+test("lists the tapped feature first", async () => {
   await openPaywall();
 
   const benefits = screen.UNSAFE_getAllByProps({ role: "listitem" });
@@ -41,14 +41,14 @@ it("lists the tapped feature first", async () => {
   expect(within(benefits[0]).getByText("Eight sleep sounds")).toBeTruthy();
 });
 
-it("shows both of the store's prices, with the annual plan selected", async () => {
+test("shows both of the store's prices, with the annual plan selected", async () => {
   await openPaywall();
 
   expect(screen.getByRole("radio", { name: /\$29\.99/ })).toBeChecked();
   expect(screen.getByRole("radio", { name: /\$3\.99/ })).not.toBeChecked();
 });
 
-it("buys the selected plan", async () => {
+test("buys the selected plan", async () => {
   const { store } = await openPaywall();
 
   await pressControl(/Monthly/, "radio");
@@ -57,7 +57,7 @@ it("buys the selected plan", async () => {
   expect(store.get(entitlementAtom)?.productId).toBe("pro_monthly");
 });
 
-it("closes and completes the tapped action after a purchase", async () => {
+test("closes and completes the tapped action after a purchase", async () => {
   const { onUnlocked } = await openPaywall();
 
   await pressControl("Subscribe");
@@ -67,7 +67,7 @@ it("closes and completes the tapped action after a purchase", async () => {
   expect(onUnlocked).toHaveBeenCalledTimes(1);
 });
 
-it("completes the tapped action after a restore", async () => {
+test("completes the tapped action after a restore", async () => {
   const { phone, onUnlocked } = await openPaywall();
   phone.billing.subscribe();
 
@@ -76,7 +76,7 @@ it("completes the tapped action after a restore", async () => {
   expect(onUnlocked).toHaveBeenCalledTimes(1);
 });
 
-it("says so when there is nothing to restore", async () => {
+test("says so when there is nothing to restore", async () => {
   const { onUnlocked } = await openPaywall();
 
   await pressControl("Restore purchases");
@@ -85,7 +85,7 @@ it("says so when there is nothing to restore", async () => {
   expect(onUnlocked).not.toHaveBeenCalled();
 });
 
-it("stays open without an error after a cancelled purchase", async () => {
+test("stays open without an error after a cancelled purchase", async () => {
   const { store } = await openPaywall({ purchaseOutcome: "cancel" });
 
   await pressControl("Subscribe");
@@ -94,7 +94,7 @@ it("stays open without an error after a cancelled purchase", async () => {
   expect(store.get(toastAtom)).toBeNull();
 });
 
-it("shows a toast after a failed purchase", async () => {
+test("shows a toast after a failed purchase", async () => {
   const { onUnlocked } = await openPaywall({ purchaseOutcome: "error" });
 
   await pressControl("Subscribe");
@@ -103,7 +103,7 @@ it("shows a toast after a failed purchase", async () => {
   expect(onUnlocked).not.toHaveBeenCalled();
 });
 
-it("closes without completing the action", async () => {
+test("closes without completing the action", async () => {
   const { onUnlocked } = await openPaywall();
 
   await pressControl("Close");
@@ -112,7 +112,7 @@ it("closes without completing the action", async () => {
   expect(onUnlocked).not.toHaveBeenCalled();
 });
 
-it("loads the plans on Retry after the store was unavailable", async () => {
+test("loads the plans on Retry after the store was unavailable", async () => {
   const { phone } = await openPaywall({ isStoreAvailable: false });
   phone.billing.isStoreAvailable = true;
 
@@ -121,14 +121,14 @@ it("loads the plans on Retry after the store was unavailable", async () => {
   expect(screen.getByText("$29.99")).toBeOnTheScreen();
 });
 
-it("disables Subscribe while the prices load", async () => {
+test("disables Subscribe while the prices load", async () => {
   await openPaywall({ isUnresponsive: true });
 
   expect(screen.getByText("Getting prices")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Subscribe" })).toBeDisabled();
 });
 
-it("shows the store as unavailable when the prices time out", async () => {
+test("shows the store as unavailable when the prices time out", async () => {
   const { phone } = await openPaywall({ isUnresponsive: true });
 
   await advanceClock(phone, STORE_TIMEOUT_MS);
@@ -136,7 +136,7 @@ it("shows the store as unavailable when the prices time out", async () => {
   expect(screen.getByText("The store isn’t available")).toBeOnTheScreen();
 });
 
-it("blocks a second purchase while one is pending", async () => {
+test("blocks a second purchase while one is pending", async () => {
   const { phone } = await openPaywall();
   phone.billing.isUnresponsive = true;
 
@@ -145,7 +145,7 @@ it("blocks a second purchase while one is pending", async () => {
   expect(screen.getByRole("button", { name: /^Waiting/ })).toBeDisabled();
 });
 
-it("enables Subscribe again when a purchase times out", async () => {
+test("enables Subscribe again when a purchase times out", async () => {
   const { phone } = await openPaywall();
   phone.billing.isUnresponsive = true;
   await pressControl("Subscribe");
@@ -156,7 +156,7 @@ it("enables Subscribe again when a purchase times out", async () => {
   expect(screen.getByRole("button", { name: "Subscribe" })).toBeEnabled();
 });
 
-it("completes a purchase that the store confirms after the timeout", async () => {
+test("completes a purchase that the store confirms after the timeout", async () => {
   const { phone, onUnlocked } = await openPaywall();
   let resolvePurchase: (result: PurchaseResult) => void = () => {};
   jest
@@ -175,7 +175,7 @@ it("completes a purchase that the store confirms after the timeout", async () =>
   expect(onUnlocked).toHaveBeenCalledTimes(1);
 });
 
-it("does not reopen after an alarm session", async () => {
+test("does not reopen after an alarm session", async () => {
   const { phone } = await openPaywall();
   await advanceClock(phone, HOUR_MS);
   await act(() => solveSession(phone));

@@ -38,7 +38,7 @@ async function relaunchAfter(phone: FakePhone, durationMs: number) {
 }
 
 describe("getEntitlementLimits", () => {
-  it.each([
+  test.each([
     ["exactly 7 days after the check", 7 * DAY_MS, PRO_LIMITS],
     ["1 ms past 7 days", 7 * DAY_MS + 1, FREE_LIMITS],
     ["after the clock moved back a day", -DAY_MS, PRO_LIMITS],
@@ -51,7 +51,7 @@ describe("getEntitlementLimits", () => {
     );
   });
 
-  it("trusts the cache past expiresAt, since the store may have renewed", () => {
+  test("trusts the cache past expiresAt, since the store may have renewed", () => {
     const entitlement = buildEntitlement({ expiresAt: "2027-01-12T00:00:00Z" });
 
     expect(getEntitlementLimits(entitlement, CHECKED_AT_MS + 3 * DAY_MS)).toBe(
@@ -59,7 +59,7 @@ describe("getEntitlementLimits", () => {
     );
   });
 
-  it.each([
+  test.each([
     ["no entitlement", null],
     ["a lapsed entitlement", buildEntitlement({ isPro: false })],
     ["an invalid lastCheckedAt", buildEntitlement({ lastCheckedAt: "x" })],
@@ -75,7 +75,7 @@ describe("while the store is unreachable", () => {
     return phone;
   }
 
-  it("keeps Pro across a relaunch on the seventh day", async () => {
+  test("keeps Pro across a relaunch on the seventh day", async () => {
     const phone = await createOfflineProPhone();
 
     await relaunchAfter(phone, 7 * DAY_MS);
@@ -83,7 +83,7 @@ describe("while the store is unreachable", () => {
     expect(getLimits(phone)).toBe(PRO_LIMITS);
   });
 
-  it("does not extend the 7 days with a failed check", async () => {
+  test("does not extend the 7 days with a failed check", async () => {
     const phone = await createOfflineProPhone();
     await relaunchAfter(phone, 6 * DAY_MS);
 
@@ -92,7 +92,7 @@ describe("while the store is unreachable", () => {
     expect(getLimits(phone)).toBe(FREE_LIMITS);
   });
 
-  it("ends Pro in a process that keeps running", async () => {
+  test("ends Pro in a process that keeps running", async () => {
     const phone = await createOfflineProPhone();
 
     await phone.clock.advanceBy(8 * DAY_MS);
@@ -100,7 +100,7 @@ describe("while the store is unreachable", () => {
     expect(getLimits(phone)).toBe(FREE_LIMITS);
   });
 
-  it("resumes Pro once the store responds again", async () => {
+  test("resumes Pro once the store responds again", async () => {
     const phone = await createOfflineProPhone();
     await relaunchAfter(phone, 8 * DAY_MS);
 
@@ -110,7 +110,7 @@ describe("while the store is unreachable", () => {
     expect(getLimits(phone)).toBe(PRO_LIMITS);
   });
 
-  it("treats a corrupt cache as free", async () => {
+  test("treats a corrupt cache as free", async () => {
     const phone = await createOfflineProPhone();
     phone.keyValueStore.values.set("entitlement", '{"isPro":true');
 
@@ -120,7 +120,7 @@ describe("while the store is unreachable", () => {
   });
 });
 
-it.each(["enteredForeground", "triggerDelivered", "systemChanged"] as const)(
+test.each(["enteredForeground", "triggerDelivered", "systemChanged"] as const)(
   "applies a lapse on %s",
   async (event) => {
     const phone = await createUserPhone({ isPro: true });
@@ -132,7 +132,7 @@ it.each(["enteredForeground", "triggerDelivered", "systemChanged"] as const)(
   },
 );
 
-it("applies a lapse at launch", async () => {
+test("applies a lapse at launch", async () => {
   const phone = await createUserPhone({ isPro: true });
   phone.billing.lapse();
 
@@ -141,7 +141,7 @@ it("applies a lapse at launch", async () => {
   expect(getLimits(phone)).toBe(FREE_LIMITS);
 });
 
-it("restarts the 7 days with each successful check", async () => {
+test("restarts the 7 days with each successful check", async () => {
   const phone = await createUserPhone({ isPro: true });
   await relaunchAfter(phone, 6 * DAY_MS);
   phone.billing.isStoreAvailable = false;
@@ -151,7 +151,7 @@ it("restarts the 7 days with each successful check", async () => {
   expect(getLimits(phone)).toBe(PRO_LIMITS);
 });
 
-it("ends a check that the store never answers, and keeps Pro", async () => {
+test("ends a check that the store never answers, and keeps Pro", async () => {
   const phone = await createUserPhone({ isPro: true });
   phone.billing.isUnresponsive = true;
 
@@ -162,7 +162,7 @@ it("ends a check that the store never answers, and keeps Pro", async () => {
   expect(getLimits(phone)).toBe(PRO_LIMITS);
 });
 
-it("keeps a purchase that completes during a slow check", async () => {
+test("keeps a purchase that completes during a slow check", async () => {
   const phone = await createUserPhone();
   let resolveCheck: (entitlement: StoreEntitlement) => void = () => {};
   jest
@@ -177,7 +177,7 @@ it("keeps a purchase that completes during a slow check", async () => {
   expect(getLimits(phone)).toBe(PRO_LIMITS);
 });
 
-it("activates a purchase that cannot be cached", async () => {
+test("activates a purchase that cannot be cached", async () => {
   const phone = await createUserPhone();
   phone.keyValueStore.isReadOnly = true;
 

@@ -66,7 +66,7 @@ describe.each([
     return phone;
   }
 
-  it("teaches one Normal item of the first-added topic", async () => {
+  test("teaches one Normal item of the first-added topic", async () => {
     const phone = await createLapsedPhone();
 
     await advanceTo(phone, RING_TIME);
@@ -74,7 +74,7 @@ describe.each([
     expect(getSession(phone)?.itemIds).toEqual(["spanish.normal-1"]);
   });
 
-  it("does not ring again after silencing", async () => {
+  test("does not ring again after silencing", async () => {
     const phone = await createLapsedPhone();
     await advanceTo(phone, RING_TIME);
 
@@ -84,7 +84,7 @@ describe.each([
     expect(getPlayingSources(phone)).toEqual([]);
   });
 
-  it("keeps the alarm's values, the topics and the history", async () => {
+  test("keeps the alarm's values, the topics and the history", async () => {
     const phone = await createProPhone();
     const expectedTables = await readTables(phone);
 
@@ -93,7 +93,7 @@ describe.each([
     expect(await readTables(phone)).toEqual(expectedTables);
   });
 
-  it("applies the stored values again on resubscription", async () => {
+  test("applies the stored values again on resubscription", async () => {
     const phone = await createLapsedPhone();
     await advanceTo(phone, "2027-01-19T22:00:00Z");
     phone.billing.isStoreAvailable = true;
@@ -108,7 +108,7 @@ describe.each([
   });
 });
 
-it("schedules an alarm's returns as soon as Pro is bought", async () => {
+test("schedules an alarm's returns as soon as Pro is bought", async () => {
   const phone = await createUserPhone({ alarms: [{ returnMinutes: 2 }] });
 
   await buyPlan(getContext(phone), "pro_annual");

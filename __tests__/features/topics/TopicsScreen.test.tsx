@@ -28,19 +28,19 @@ function getCheckbox(title: string) {
 }
 
 describe("a topic's status", () => {
-  it("is the lesson count at the user's level before the download", async () => {
+  test("is the lesson count at the user's level before the download", async () => {
     await openTopics();
 
     expect(getCheckbox("French")).toHaveTextContent(/10 lessons/);
   });
 
-  it("is the count of lessons left once it is downloaded", async () => {
+  test("is the count of lessons left once it is downloaded", async () => {
     await openTopics({ solvedDays: [{ date: "2027-01-10" }] });
 
     expect(getCheckbox("Spanish")).toHaveTextContent(/Ready offline · 9 left/);
   });
 
-  it("is complete when no lesson is left at the level", async () => {
+  test("is complete when no lesson is left at the level", async () => {
     await openTopics({
       packs: [buildPack({ itemCountPerLevel: 1 })],
       solvedDays: [{ date: "2027-01-10" }],
@@ -49,7 +49,7 @@ describe("a topic's status", () => {
     expect(getCheckbox("Spanish")).toHaveTextContent(/Complete at this level/);
   });
 
-  it("is paused after a lapse, except for the first-added topic", async () => {
+  test("is paused after a lapse, except for the first-added topic", async () => {
     await openTopics({ packs: [SPANISH, FRENCH] });
 
     expect(getCheckbox("French")).toHaveTextContent(/Paused without Pro/);
@@ -57,7 +57,7 @@ describe("a topic's status", () => {
   });
 });
 
-it("updates a topic that has a newer version", async () => {
+test("updates a topic that has a newer version", async () => {
   await openTopics({
     serverPacks: [buildPack({ packVersion: 2, itemCountPerLevel: 20 })],
   });
@@ -67,7 +67,7 @@ it("updates a topic that has a newer version", async () => {
   expect(await screen.findByText(/Ready offline · 20 left/)).toBeVisible();
 });
 
-it("shows only the topics that match the search", async () => {
+test("shows only the topics that match the search", async () => {
   await openTopics();
 
   fireEvent.changeText(screen.getByPlaceholderText("Search topics"), "PYTHÖN");
@@ -75,7 +75,7 @@ it("shows only the topics that match the search", async () => {
   expect(screen.getAllByRole("checkbox")).toEqual([getCheckbox("Python")]);
 });
 
-it("says so when no topic matches the search", async () => {
+test("says so when no topic matches the search", async () => {
   await openTopics();
 
   fireEvent.changeText(screen.getByPlaceholderText("Search topics"), "zzz");
@@ -84,7 +84,7 @@ it("says so when no topic matches the search", async () => {
 });
 
 describe("with Pro", () => {
-  it("ticks a topic after Retry has completed its download", async () => {
+  test("ticks a topic after Retry has completed its download", async () => {
     const { server } = await openTopics({ isPro: true });
     server.setFault({ type: "status", status: 500 });
     await pressControl(/French/, "checkbox");
@@ -97,7 +97,7 @@ describe("with Pro", () => {
     await waitFor(() => expect(getCheckbox("French")).toBeChecked());
   });
 
-  it("removes a topic that no alarm uses at once", async () => {
+  test("removes a topic that no alarm uses at once", async () => {
     const { phone } = await openTopics(TWO_TOPICS);
 
     await pressControl(/French/, "checkbox");
@@ -105,7 +105,7 @@ describe("with Pro", () => {
     expect(await readChosenTopicIds(phone)).toEqual(["spanish"]);
   });
 
-  it("asks before it moves the alarms of a removed topic", async () => {
+  test("asks before it moves the alarms of a removed topic", async () => {
     const { phone } = await openTopics({ ...TWO_TOPICS, alarms: [{}] });
     await pressControl(/Spanish/, "checkbox");
     expect(screen.getByText(/One alarm will teach French/)).toBeOnTheScreen();
@@ -115,7 +115,7 @@ describe("with Pro", () => {
     expect(await readChosenTopicIds(phone)).toEqual(["french"]);
   });
 
-  it("keeps the topic ticked and says so if the removal cannot be saved", async () => {
+  test("keeps the topic ticked and says so if the removal cannot be saved", async () => {
     const { phone } = await openTopics(TWO_TOPICS);
     phone.sqlDriver.failure = "writes";
 
@@ -127,7 +127,7 @@ describe("with Pro", () => {
 });
 
 describe("without Pro", () => {
-  it("does not remove the last topic", async () => {
+  test("does not remove the last topic", async () => {
     await openTopics();
 
     await pressControl(/Spanish/, "checkbox");
@@ -136,7 +136,7 @@ describe("without Pro", () => {
     expect(getCheckbox("Spanish")).toBeChecked();
   });
 
-  it("adds the second topic after a purchase", async () => {
+  test("adds the second topic after a purchase", async () => {
     await openTopics();
     await pressControl(/French/, "checkbox");
 
@@ -145,7 +145,7 @@ describe("without Pro", () => {
     await waitFor(() => expect(getCheckbox("French")).toBeChecked());
   });
 
-  it("opens the paywall for a paused topic", async () => {
+  test("opens the paywall for a paused topic", async () => {
     await openTopics({ packs: [SPANISH, FRENCH] });
 
     await pressControl(/French/, "checkbox");
@@ -153,7 +153,7 @@ describe("without Pro", () => {
     expect(screen.getByText("Learn more topics with Pro")).toBeOnTheScreen();
   });
 
-  it("replaces the topic through Change topic", async () => {
+  test("replaces the topic through Change topic", async () => {
     const { phone } = await openTopics();
     await pressControl("Change topic");
     await pressControl(/Python/, "radio");
@@ -164,7 +164,7 @@ describe("without Pro", () => {
     expect(await readChosenTopicIds(phone)).toEqual(["python"]);
   });
 
-  it("cannot switch to a topic whose download failed", async () => {
+  test("cannot switch to a topic whose download failed", async () => {
     const { phone } = await openTopics();
     phone.isOnline = false;
     await pressControl("Change topic");

@@ -14,7 +14,7 @@ function findTitles(query: string) {
   );
 }
 
-it("groups by field, and sorts each group by title", () => {
+test("groups by field, and sorts each group by title", () => {
   expect(findTitles("")).toEqual([
     ["Allemand", "Japonais"],
     ["Python"],
@@ -22,17 +22,17 @@ it("groups by field, and sorts each group by title", () => {
   ]);
 });
 
-it.each(["geographie", "GÉOGRAPHIE", " ge\u0301ographie "])(
+test.each(["geographie", "GÉOGRAPHIE", " ge\u0301ographie "])(
   "ignores case, accents and outer spaces in %j",
   (query) => {
     expect(findTitles(query)).toEqual([["Géographie"]]);
   },
 );
 
-it("matches the name of the field", () => {
+test("matches the name of the field", () => {
   expect(findTitles("code")).toEqual([["Python"]]);
 });
 
-it("treats pattern syntax as text", () => {
+test("treats pattern syntax as text", () => {
   expect(findTitles(".*")).toEqual([]);
 });

@@ -18,13 +18,13 @@ function getCatalogIds({ store }: AppContext) {
   return [...store.get(catalogAtom).keys()];
 }
 
-it("offers the bundled catalog at a first launch with no network", async () => {
+test("offers the bundled catalog at a first launch with no network", async () => {
   const phone = await createPhone();
 
   expect(getCatalogIds(await phone.openApp())).toContain("astronomy");
 });
 
-it("replaces the bundled catalog with the server's", async () => {
+test("replaces the bundled catalog with the server's", async () => {
   const { context } = await createTopicPhone({ serverPacks: [CHESS] });
 
   await refreshCatalog(context);
@@ -32,7 +32,7 @@ it("replaces the bundled catalog with the server's", async () => {
   expect(getCatalogIds(context)).toEqual(["chess"]);
 });
 
-it("offers the cached catalog after a restart with no network", async () => {
+test("offers the cached catalog after a restart with no network", async () => {
   const { phone, context } = await createTopicPhone({ serverPacks: [CHESS] });
   await refreshCatalog(context);
   phone.isOnline = false;
@@ -40,14 +40,14 @@ it("offers the cached catalog after a restart with no network", async () => {
   expect(getCatalogIds(await restartApp(phone))).toEqual(["chess"]);
 });
 
-it("falls back to the bundled catalog if the cache is corrupt", async () => {
+test("falls back to the bundled catalog if the cache is corrupt", async () => {
   const phone = await createUserPhone();
   phone.keyValueStore.values.set("topicCatalogs", '{"en":[{"id":1}]}');
 
   expect(getCatalogIds(await restartApp(phone))).toContain("astronomy");
 });
 
-it("keeps the previous catalog if the response is truncated", async () => {
+test("keeps the previous catalog if the response is truncated", async () => {
   const { server, context } = await createTopicPhone({ serverPacks: [CHESS] });
   await refreshCatalog(context);
   server.setFault({ type: "truncate" });
@@ -57,14 +57,14 @@ it("keeps the previous catalog if the response is truncated", async () => {
   expect(getCatalogIds(context)).toEqual(["chess"]);
 });
 
-it("reports a truncated response as invalid", async () => {
+test("reports a truncated response as invalid", async () => {
   const { server, context } = await createTopicPhone();
   server.setFault({ type: "truncate" });
 
   expect(await refreshCatalog(context)).toBe("invalid");
 });
 
-it("keeps the bundled catalog if the server has no topic", async () => {
+test("keeps the bundled catalog if the server has no topic", async () => {
   const { context } = await createTopicPhone({ serverPacks: [] });
 
   await refreshCatalog(context);
@@ -72,7 +72,7 @@ it("keeps the bundled catalog if the server has no topic", async () => {
   expect(getCatalogIds(context)).toContain("astronomy");
 });
 
-it("omits only the topic whose field it does not know", async () => {
+test("omits only the topic whose field it does not know", async () => {
   const { context } = await createTopicPhone({
     serverPacks: [
       buildPack({ id: "baking", field: "cooking" as TopicField }),
@@ -85,7 +85,7 @@ it("omits only the topic whose field it does not know", async () => {
   expect(getCatalogIds(context)).toEqual(["spanish"]);
 });
 
-it("keeps the title of a stored topic that the lesson language does not offer", async () => {
+test("keeps the title of a stored topic that the lesson language does not offer", async () => {
   const context = getContext(await createUserPhone({ packs: [CHESS] }));
 
   await updateUserSettings(context, { explainLang: "fr" });
@@ -93,7 +93,7 @@ it("keeps the title of a stored topic that the lesson language does not offer", 
   expect(context.store.get(topicsByIdAtom).get("chess")?.title).toBe("Chess");
 });
 
-it("takes a stored topic's title from the catalog of the lesson language", async () => {
+test("takes a stored topic's title from the catalog of the lesson language", async () => {
   const context = getContext(await createUserPhone());
 
   await updateUserSettings(context, { explainLang: "fr" });

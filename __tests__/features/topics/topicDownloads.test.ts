@@ -22,7 +22,7 @@ function getDownload({ store }: AppContext, topicId: string) {
 }
 
 describe("a successful download", () => {
-  it("stores the items of all three levels", async () => {
+  test("stores the items of all three levels", async () => {
     const { phone, context } = await createTopicPhone();
 
     expect(await downloadTopic(context, "french")).toBe(true);
@@ -30,7 +30,7 @@ describe("a successful download", () => {
     expect(await readStoredItems(phone, "french")).toEqual(FRENCH.items);
   });
 
-  it("deletes its temporary files", async () => {
+  test("deletes its temporary files", async () => {
     const { phone, context } = await createTopicPhone();
 
     await downloadTopic(context, "french");
@@ -38,7 +38,7 @@ describe("a successful download", () => {
     expect(phone.fileStore.files.size).toBe(0);
   });
 
-  it("requests every level at the same version", async () => {
+  test("requests every level at the same version", async () => {
     const { server, context } = await createTopicPhone({
       serverPacks: [buildPack({ packVersion: 3 })],
     });
@@ -53,7 +53,7 @@ describe("a successful download", () => {
     ]);
   });
 
-  it("is shared by concurrent requests for one topic", async () => {
+  test("is shared by concurrent requests for one topic", async () => {
     const { server, context } = await createTopicPhone();
 
     const results = await Promise.all([
@@ -65,7 +65,7 @@ describe("a successful download", () => {
     expect(server.requestedUrls).toHaveLength(4);
   });
 
-  it("keeps retired items retired in the new version", async () => {
+  test("keeps retired items retired in the new version", async () => {
     const { phone, context } = await createTopicPhone({
       serverPacks: [buildPack({ packVersion: 2, itemCountPerLevel: 20 })],
       solvedDays: [{ date: "2027-01-10" }],
@@ -77,7 +77,7 @@ describe("a successful download", () => {
     expect(counts.get("spanish")).toBe(19);
   });
 
-  it("ends in the new lesson language if that changes meanwhile", async () => {
+  test("ends in the new lesson language if that changes meanwhile", async () => {
     const translation = buildPack({ id: "french", explainLang: "es" });
     const { phone, context } = await createTopicPhone({
       serverPacks: [FRENCH, translation],
@@ -90,7 +90,7 @@ describe("a successful download", () => {
     expect(await readStoredItems(phone, "french")).toEqual(translation.items);
   });
 
-  it("imports 10,000 items with one statement each", async () => {
+  test("imports 10,000 items with one statement each", async () => {
     const pack = buildPack({ itemCountPerLevel: 3334 });
     const { phone, context } = await createTopicPhone({ serverPacks: [pack] });
     phone.sqlDriver.statementCount = 0;
@@ -104,7 +104,7 @@ describe("a successful download", () => {
 describe("a failed download", () => {
   const NEWER_PACK = buildPack({ packVersion: 2, itemCountPerLevel: 12 });
 
-  it.each<[string, FixtureFault, string]>([
+  test.each<[string, FixtureFault, string]>([
     ["status 404", { type: "status", status: 404 }, "server"],
     ["status 500", { type: "status", status: 500 }, "server"],
     ["a dropped connection", { type: "disconnect" }, "server"],
@@ -122,7 +122,7 @@ describe("a failed download", () => {
     expect(phone.fileStore.files.size).toBe(0);
   });
 
-  it.each<[string, object]>([
+  test.each<[string, object]>([
     ["has no question", { questions: [] }],
     ["has no term", { term: undefined }],
   ])("rejects a pack in which an item %s", async (_, fields) => {
@@ -142,7 +142,7 @@ describe("a failed download", () => {
     expect(phone.fileStore.files.size).toBe(0);
   });
 
-  it("rejects a valid pack whose SHA-256 is not the published one", async () => {
+  test("rejects a valid pack whose SHA-256 is not the published one", async () => {
     const { phone, context } = await createTopicPhone();
     const { fileStore } = phone;
     const downloadFile = fileStore.downloadFile.bind(fileStore);
@@ -165,7 +165,7 @@ describe("a failed download", () => {
     });
   });
 
-  it("times out after 15 s", async () => {
+  test("times out after 15 s", async () => {
     const { server, phone, context } = await createTopicPhone();
     server.setFault({ type: "delay", delayMs: 60_000 }, LAST_LEVEL_URL);
     const download = downloadTopic(context, "french");
@@ -179,7 +179,7 @@ describe("a failed download", () => {
     });
   });
 
-  it("sends no request while the phone is offline", async () => {
+  test("sends no request while the phone is offline", async () => {
     const { server, phone, context } = await createTopicPhone();
     phone.isOnline = false;
 
@@ -191,7 +191,7 @@ describe("a failed download", () => {
     expect(server.requestedUrls).toEqual([]);
   });
 
-  it("fails if the topic is not published in the lesson language", async () => {
+  test("fails if the topic is not published in the lesson language", async () => {
     const { context } = await createTopicPhone({
       serverPacks: [buildPack({ id: "english", explainLang: "fr" })],
     });
@@ -199,7 +199,7 @@ describe("a failed download", () => {
     expect(await downloadTopic(context, "english")).toBe(false);
   });
 
-  it("rolls back an import that the database rejects halfway", async () => {
+  test("rolls back an import that the database rejects halfway", async () => {
     const items = [...NEWER_PACK.items, ...NEWER_PACK.items];
     const { phone, context } = await createTopicPhone({
       serverPacks: [{ ...NEWER_PACK, items }],
@@ -213,7 +213,7 @@ describe("a failed download", () => {
     expect(await readStoredItems(phone, "spanish")).toEqual(SPANISH.items);
   });
 
-  it("is cleared by a successful retry", async () => {
+  test("is cleared by a successful retry", async () => {
     const { server, context } = await createTopicPhone();
     server.setFault({ type: "status", status: 500 });
     await downloadTopic(context, "french");

@@ -27,7 +27,7 @@ const SEVEN_ITEM_PACK = buildPack({ itemCountPerLevel: 7 });
 const EIGHT_ITEM_PACK = buildPack({ itemCountPerLevel: 8 });
 
 describe("prefetching", () => {
-  it("fetches a newer pack at launch when 7 items are left", async () => {
+  test("fetches a newer pack at launch when 7 items are left", async () => {
     const { phone } = await createTopicPhone({
       packs: [SEVEN_ITEM_PACK],
       serverPacks: [NEWER_PACK],
@@ -36,7 +36,7 @@ describe("prefetching", () => {
     expect(await readStoredItems(phone, "spanish")).toEqual(NEWER_PACK.items);
   });
 
-  it("sends no request when 8 items are left", async () => {
+  test("sends no request when 8 items are left", async () => {
     const { server } = await createTopicPhone({
       packs: [EIGHT_ITEM_PACK],
       serverPacks: [NEWER_PACK],
@@ -45,7 +45,7 @@ describe("prefetching", () => {
     expect(server.requestedUrls).toEqual([]);
   });
 
-  it("does not download the version that is already stored", async () => {
+  test("does not download the version that is already stored", async () => {
     const { server } = await createTopicPhone({
       packs: [SEVEN_ITEM_PACK],
       serverPacks: [SEVEN_ITEM_PACK],
@@ -54,7 +54,7 @@ describe("prefetching", () => {
     expect(server.requestedUrls).toEqual(["/topics?explainLang=en"]);
   });
 
-  it("fetches a newer pack on foreground", async () => {
+  test("fetches a newer pack on foreground", async () => {
     const { server, phone } = await createTopicPhone({
       packs: [SEVEN_ITEM_PACK],
     });
@@ -66,7 +66,7 @@ describe("prefetching", () => {
     expect(await readStoredItems(phone, "spanish")).toEqual(NEWER_PACK.items);
   });
 
-  it("fetches a newer pack after the solve that leaves 7 items", async () => {
+  test("fetches a newer pack after the solve that leaves 7 items", async () => {
     const { phone } = await createTopicPhone({
       packs: [EIGHT_ITEM_PACK],
       serverPacks: [NEWER_PACK],
@@ -80,7 +80,7 @@ describe("prefetching", () => {
     expect(await readStoredItems(phone, "spanish")).toEqual(NEWER_PACK.items);
   });
 
-  it("sends no request when an alarm launches the app", async () => {
+  test("sends no request when an alarm launches the app", async () => {
     const { server, phone } = await createTopicPhone({
       packs: [SEVEN_ITEM_PACK],
       alarms: [{}],
@@ -95,7 +95,7 @@ describe("prefetching", () => {
   });
 });
 
-it("fetches the missing pack of a chosen topic at launch", async () => {
+test("fetches the missing pack of a chosen topic at launch", async () => {
   const { phone, context } = await createTopicPhone();
   await replaceFirstTopic(context, "french");
 
@@ -104,7 +104,7 @@ it("fetches the missing pack of a chosen topic at launch", async () => {
   expect(await readStoredItems(phone, "french")).toEqual(FRENCH.items);
 });
 
-it("starts no further download once an alarm rings", async () => {
+test("starts no further download once an alarm rings", async () => {
   const { server, phone, context } = await createTopicPhone({ alarms: [{}] });
   await replaceFirstTopic(context, "french");
   await advanceTo(phone, "2027-01-11T06:59:59Z");
@@ -117,7 +117,7 @@ it("starts no further download once an alarm rings", async () => {
   expect(server.requestedUrls).toEqual(["/topics?explainLang=en"]);
 });
 
-it("keeps a topic that is downloaded while the catalog cache loads", async () => {
+test("keeps a topic that is downloaded while the catalog cache loads", async () => {
   const { phone } = await createTopicPhone();
   phone.forceQuit();
   const { values } = phone.keyValueStore;
@@ -137,7 +137,7 @@ describe("after a change of the lesson language", () => {
   const TRANSLATION = buildPack({ explainLang: "fr" });
   const serverPacks = [SPANISH, TRANSLATION];
 
-  it("replaces the chosen packs", async () => {
+  test("replaces the chosen packs", async () => {
     const { phone, context } = await createTopicPhone({ serverPacks });
 
     await updateUserSettings(context, { explainLang: "fr" });
@@ -149,7 +149,7 @@ describe("after a change of the lesson language", () => {
     );
   });
 
-  it("teaches the previous pack until it is replaced", async () => {
+  test("teaches the previous pack until it is replaced", async () => {
     const { phone, context } = await createTopicPhone({
       serverPacks,
       alarms: [{ weekdays: EVERY_DAY }],
@@ -162,7 +162,7 @@ describe("after a change of the lesson language", () => {
     expect(getSession(phone)?.lessons[0]?.item).toEqual(SPANISH.items[0]);
   });
 
-  it("replaces the packs at the next launch if it was offline", async () => {
+  test("replaces the packs at the next launch if it was offline", async () => {
     const { phone, context } = await createTopicPhone({ serverPacks });
     phone.isOnline = false;
     await updateUserSettings(context, { explainLang: "fr" });

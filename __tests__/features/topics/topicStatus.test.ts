@@ -20,7 +20,7 @@ const READY_INPUT: TopicStatusInput = {
   difficulty: "normal",
 };
 
-it.each<[string, string, Partial<TopicStatusInput>]>([
+test.each<[string, string, Partial<TopicStatusInput>]>([
   ["missing", "it is chosen but not stored", { storedTopic: undefined }],
   ["outdated", "it is stored in another language", { explainLang: "fr" }],
   [
@@ -42,7 +42,7 @@ it.each<[string, string, Partial<TopicStatusInput>]>([
   expect(getTopicStatus({ ...READY_INPUT, ...input }).state).toBe(state);
 });
 
-it("counts an offered topic's items at the user's level", () => {
+test("counts an offered topic's items at the user's level", () => {
   const input = { ...READY_INPUT, isChosen: false, storedTopic: undefined };
 
   expect(getTopicStatus(input)).toEqual({ state: "offered", itemCount: 20 });

@@ -23,7 +23,7 @@ function getAlarmTopicIds({ store }: AppContext) {
 }
 
 describe("addTopic", () => {
-  it("chooses the topic after the ones that were added before", async () => {
+  test("chooses the topic after the ones that were added before", async () => {
     const { phone, context } = await createTopicPhone({ isPro: true });
 
     await addTopic(context, "french");
@@ -31,7 +31,7 @@ describe("addTopic", () => {
     expect(await readChosenTopicIds(phone)).toEqual(["spanish", "french"]);
   });
 
-  it("does not choose a topic whose download failed", async () => {
+  test("does not choose a topic whose download failed", async () => {
     const { phone, context } = await createTopicPhone({ isPro: true });
     phone.isOnline = false;
 
@@ -40,7 +40,7 @@ describe("addTopic", () => {
     expect(await readChosenTopicIds(phone)).toEqual(["spanish"]);
   });
 
-  it("needs no network for a topic that is still stored", async () => {
+  test("needs no network for a topic that is still stored", async () => {
     const { phone, context } = await createTopicPhone(THREE_TOPICS);
     await removeTopic(context, "french");
     phone.isOnline = false;
@@ -50,7 +50,7 @@ describe("addTopic", () => {
     expect(await readChosenTopicIds(phone)).toContain("french");
   });
 
-  it("chooses a topic once if it is added twice", async () => {
+  test("chooses a topic once if it is added twice", async () => {
     const { context } = await createTopicPhone({ isPro: true });
 
     await Promise.all([
@@ -63,7 +63,7 @@ describe("addTopic", () => {
 });
 
 describe("removeTopic", () => {
-  it("moves only the topic's alarms to the first-added topic", async () => {
+  test("moves only the topic's alarms to the first-added topic", async () => {
     const { phone, context } = await createTopicPhone({
       ...THREE_TOPICS,
       alarms: [{ topicId: "python" }, { topicId: "french", hour: 8 }],
@@ -77,7 +77,7 @@ describe("removeTopic", () => {
     ]);
   });
 
-  it("keeps the last topic, even under concurrent removals", async () => {
+  test("keeps the last topic, even under concurrent removals", async () => {
     const { phone, context } = await createTopicPhone({
       isPro: true,
       packs: [SPANISH, FRENCH],
@@ -91,7 +91,7 @@ describe("removeTopic", () => {
     expect(await readChosenTopicIds(phone)).toEqual(["french"]);
   });
 
-  it("changes nothing if the write fails", async () => {
+  test("changes nothing if the write fails", async () => {
     const { phone, context } = await createTopicPhone({
       ...THREE_TOPICS,
       alarms: [{ topicId: "python" }],
@@ -106,7 +106,7 @@ describe("removeTopic", () => {
 });
 
 describe("replaceFirstTopic", () => {
-  it("keeps the stored topics when it runs before the database has loaded", async () => {
+  test("keeps the stored topics when it runs before the database has loaded", async () => {
     const { phone } = await createTopicPhone(THREE_TOPICS);
     phone.sqlDriver.failure = "all";
     const context = await restartApp(phone);
@@ -117,7 +117,7 @@ describe("replaceFirstTopic", () => {
     expect(await readChosenTopicIds(phone)).toEqual(["french", "python"]);
   });
 
-  it("applies to an alarm that becomes due during the write", async () => {
+  test("applies to an alarm that becomes due during the write", async () => {
     const { phone, context } = await createTopicPhone({ alarms: [{}] });
     await downloadTopic(context, "french");
     const { sqlDriver } = phone;
@@ -132,7 +132,7 @@ describe("replaceFirstTopic", () => {
     expect(getSession(phone)?.itemIds).toEqual(["french.easy-1"]);
   });
 
-  it("moves the alarms to the new topic", async () => {
+  test("moves the alarms to the new topic", async () => {
     const { context } = await createTopicPhone({ alarms: [{}] });
 
     await replaceFirstTopic(context, "french");
@@ -140,7 +140,7 @@ describe("replaceFirstTopic", () => {
     expect(getAlarmTopicIds(context)).toEqual(["french"]);
   });
 
-  it("keeps the topics that are read-only after a lapse", async () => {
+  test("keeps the topics that are read-only after a lapse", async () => {
     const { phone, context } = await createTopicPhone({
       packs: [SPANISH, FRENCH],
     });
