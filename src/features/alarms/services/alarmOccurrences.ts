@@ -1,4 +1,4 @@
-import { DAY_MS } from "../../../core/time/durations";
+import { DAY_MS, HOUR_MS } from "../../../core/time/durations";
 import {
   type GetUtcOffsetMinutes,
   resolveLocalDateTime,
@@ -24,6 +24,8 @@ type Exclusions = Pick<Alarm, "skippedOccurrenceAt" | "lastFiredAt">;
 
 /** Limits the search for past occurrences to the latest one on every weekday. */
 const MAX_LOOKBACK_MS = 8 * DAY_MS;
+
+const MAX_DST_SHIFT_MS = 2 * HOUR_MS;
 
 /** Like getNextOccurrence, but excludes the skipped and the last fired one. */
 export function getNextRingTime(
@@ -82,8 +84,16 @@ export function listDueOccurrences(
   alarms: Alarm[],
   { nowMs, getUtcOffsetMinutes }: ClockSnapshot,
 ): Occurrence[] {
+  // Comparing local times rules most alarms out without asking the OS for an offset.
+  const latestDueAt = toLocalDateTime(
+    nowMs + MAX_DST_SHIFT_MS,
+    getUtcOffsetMinutes,
+  );
   const occurrences = listPendingOccurrences(
-    alarms,
+    alarms.filter(
+      ({ nextOccurrenceAt }) =>
+        nextOccurrenceAt !== null && nextOccurrenceAt <= latestDueAt,
+    ),
     getUtcOffsetMinutes,
   ).filter(({ instantMs }) => instantMs <= nowMs);
   const repetitions = occurrences
@@ -127,6 +137,19 @@ export function scheduleFromNow(
   return isUnchanged
     ? alarm
     : { ...alarm, nextOccurrenceAt, skippedOccurrenceAt };
+}
+
+/** Follows a change of the clock or the zone. An alarm that is still due stays due. */
+export function rescheduleAlarms(
+  alarms: Alarm[],
+  snapshot: ClockSnapshot,
+): Alarm[] {
+  const dueAlarms = listDueOccurrences(alarms, snapshot).map(
+    ({ alarm }) => alarm,
+  );
+  return alarms.map((alarm) =>
+    dueAlarms.includes(alarm) ? alarm : scheduleFromNow(alarm, snapshot),
+  );
 }
 
 /** An enabled weekday alarm can skip one occurrence at a time. */

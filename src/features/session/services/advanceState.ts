@@ -1,8 +1,5 @@
 import { storageStatusAtom } from "../../../atoms/alarms";
 import type { AppContext } from "../../../core/appContext";
-import { buildAlarmChangeStatements } from "../../../core/database/alarmTable";
-import { buildSessionStatement } from "../../../core/database/sessionTable";
-import type { SqlStatement } from "../../../core/platform/dependencies";
 import {
   type AlarmSession,
   isSessionAudible,
@@ -23,7 +20,7 @@ import { RING_WINDOW_MS } from "./ringSchedule";
 
 interface StateAdvance {
   state: EngineState;
-  statements: SqlStatement[];
+  changedSessions: AlarmSession[];
   missedOccurrences: Occurrence[];
 }
 
@@ -78,10 +75,7 @@ export async function advanceState(
         newSession ?? (oldSession?.state === "expired" ? null : oldSession),
       testAlarmMs: dueTestMs === null ? state.testAlarmMs : null,
     },
-    statements: [
-      ...buildAlarmChangeStatements(state.alarms, alarms),
-      ...changedSessions.map(buildSessionStatement),
-    ],
+    changedSessions,
     missedOccurrences: missed,
   };
 }

@@ -21,7 +21,7 @@ export interface ConsumedOccurrences {
   missed: Occurrence[];
 }
 
-/** Moves every alarm past its due occurrences, and sorts those into rung and missed. */
+/** Moves the alarms past their due occurrences, and sorts those into rung and missed. */
 export function consumeOccurrences(
   { alarms, session }: EngineState,
   environment: EngineEnvironment,
@@ -47,17 +47,13 @@ export function consumeOccurrences(
       return alarm;
     }
     const rungMs = findLatest(rung, alarm)?.instantMs;
-    return {
-      ...alarm,
-      enabled: alarm.weekdays.length > 0,
-      lastFiredAt:
-        rungMs === undefined ? alarm.lastFiredAt : toIsoString(rungMs),
-    };
+    const enabled = alarm.weekdays.length > 0;
+    const lastFiredAt =
+      rungMs === undefined ? alarm.lastFiredAt : toIsoString(rungMs);
+    return scheduleFromNow({ ...alarm, enabled, lastFiredAt }, environment);
   };
   return {
-    alarms: alarms.map((alarm) =>
-      scheduleFromNow(advanceAlarm(alarm), environment),
-    ),
+    alarms: alarms.map(advanceAlarm),
     ringing: rung.at(-1) ?? null,
     missed: alarms.flatMap((alarm) => findLatest(missed, alarm) ?? []),
   };

@@ -5,12 +5,17 @@ import { sessionAtom, storageStatusAtom } from "../../../atoms/alarms";
 import { deviceLocaleAtom } from "../../../atoms/device";
 import { limitsAtom } from "../../../atoms/subscription";
 import type { AppContext } from "../../../core/appContext";
+import { buildAlarmChangeStatements } from "../../../core/database/alarmTable";
+import { buildSessionStatement } from "../../../core/database/sessionTable";
 import type { Unsubscribe } from "../../../core/platform/dependencies";
 import { runReported } from "../../../core/runReported";
 import { DAY_MS, SECOND_MS } from "../../../core/time/durations";
 import { formatTimeOfDay } from "../../../core/time/timeFormat";
 import { isSessionAudible } from "../../../models/session";
-import type { Occurrence } from "../../alarms/services/alarmOccurrences";
+import {
+  type Occurrence,
+  rescheduleAlarms,
+} from "../../alarms/services/alarmOccurrences";
 import { refreshLimits } from "../../subscription/services/entitlement";
 import { advanceState } from "./advanceState";
 import { computeTriggers } from "./computeTriggers";
@@ -77,14 +82,23 @@ async function reconcile(context: AppContext): Promise<void> {
   const environment = await readEnvironment(context);
 
   const previousState = getEngineState(context);
-  const { state, statements, missedOccurrences } = await advanceState(
+  const advance = await advanceState(
     context,
     previousState,
     deliveredIds.length > 0,
     environment,
   );
+  // The session shows and rings first, however many alarms there are to reschedule.
+  publishEngineState(context, advance.state);
+  await syncRing(context, advance.state.session);
+
+  const alarms = rescheduleAlarms(advance.state.alarms, environment);
+  const state = { ...advance.state, alarms };
   publishEngineState(context, state);
-  queueStatements(context, statements);
+  queueStatements(context, [
+    ...buildAlarmChangeStatements(previousState.alarms, alarms),
+    ...advance.changedSessions.map(buildSessionStatement),
+  ]);
   const prefersAlert = isAlarmKitPreferred(context, environment.schedulerKind);
   const gracePeriodMs = prefersAlert ? ALERT_GRACE_PERIOD_MS : 0;
   startDeadlineTimer(
@@ -92,12 +106,11 @@ async function reconcile(context: AppContext): Promise<void> {
     getNextDeadline(state, environment) + gracePeriodMs,
   );
 
-  await syncRing(context, state.session);
   const isTriggerReplaced = hasTakenOverRing(context) && !prefersAlert;
   if (!isSessionAudible(state.session) || isTriggerReplaced) {
     await dismissTriggers(context, deliveredIds);
   }
-  await notifyMissed(context, missedOccurrences);
+  await notifyMissed(context, advance.missedOccurrences);
 
   await runReported(context, "commit state", () => commitStatements(context));
   if (state.testAlarmMs !== previousState.testAlarmMs) {
