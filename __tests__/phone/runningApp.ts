@@ -76,15 +76,13 @@ export async function installApp(
   }
   await phone.openApp();
   const { topic, items } = buildPack();
-  await app
-    .getContext()
-    .sqlDriver.executeBatch([
-      ...buildTopicImportStatements(topic, "en", items),
-      buildReplaceStatement("userTopics", {
-        topicId: topic.id,
-        addedAt: "2027-01-01T00:00:00.000Z",
-      }),
-    ]);
+  await app.getContext().sqlDriver.executeBatch([
+    ...buildTopicImportStatements(topic, "en", items),
+    buildReplaceStatement("userTopics", {
+      topicId: topic.id,
+      addedAt: "2027-01-01T00:00:00.000Z",
+    }),
+  ]);
   for (const [index, fields] of alarms.entries()) {
     await saveAlarm(
       app.getContext(),
