@@ -66,7 +66,7 @@ for (const { topicId, difficulty, kind } of QUESTION_SCENES) {
         isPro: true,
         settings: { difficulty },
         packs: [keepQuestionKind(await fetchPack(topicId), kind)],
-        alarms: [{}],
+        alarms: [{ ...ALARM, questionCount: 1 }],
       },
     }),
     async (page, capture) => {

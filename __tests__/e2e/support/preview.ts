@@ -67,6 +67,8 @@ export function fireNextAlarm(page: Page) {
 /** Swipes with a touch, because a mouse drag also presses the element. */
 export async function swipeLeft(locator: Locator) {
   const page = locator.page();
+  // Waits until the element is laid out and receives touches.
+  await locator.tap({ trial: true });
   const box = (await locator.boundingBox())!;
   const y = box.y + box.height / 2;
   const startX = page.viewportSize()!.width * 0.8;

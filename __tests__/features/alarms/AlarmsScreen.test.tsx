@@ -4,7 +4,7 @@ import { AccessibilityInfo } from "react-native";
 import { MINUTE_MS } from "../../../src/core/time/durations";
 import { EVERY_DAY } from "../../support/builders";
 import { advanceTo } from "../../support/phone";
-import { openTab } from "../../support/renderApp";
+import { openTab, waitForTransition } from "../../support/renderApp";
 import {
   getAlarms,
   MAX_ALARMS,
@@ -253,6 +253,7 @@ test("an open sheet hides the list from screen readers", async () => {
   await renderAlarms({ alarms: [{}] });
 
   await pressButton(/^Options for/);
+  await waitForTransition();
 
   expect(screen.queryByRole("switch")).toBeNull();
 });

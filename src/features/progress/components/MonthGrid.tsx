@@ -87,7 +87,12 @@ export function MonthGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: { paddingBottom: SPACE.md },
+  grid: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: 7 * (SIZE.touchTarget + 1),
+    paddingBottom: SPACE.md,
+  },
   week: { flexDirection: "row" },
   cell: {
     flex: 1,

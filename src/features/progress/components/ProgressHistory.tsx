@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { ActionButton } from "../../../components/ActionButton";
 import { EmptyState } from "../../../components/EmptyState";
+import { COMPACT_WINDOW_HEIGHT } from "../../../theme/tokens";
 import { useProgress } from "../hooks/useProgress";
 import { useToday } from "../hooks/useToday";
 import { getMonth } from "../services/calendarDates";
@@ -14,6 +16,7 @@ import { ProgressCards } from "./ProgressCards";
 export function ProgressHistory() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const today = useToday();
   // Undefined on the current month, so that the calendar follows today into the next.
   const [pastMonth, setPastMonth] = useState<string>();
@@ -28,6 +31,7 @@ export function ProgressHistory() {
       <EmptyState
         title={t("progress.empty.title")}
         message={t("progress.empty.message")}
+        hasPicture={!isCompact}
       >
         <ActionButton
           label={t("progress.empty.action")}

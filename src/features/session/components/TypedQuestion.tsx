@@ -30,6 +30,8 @@ import type { QuestionProps } from "./questionProps";
 /** How the server marks the gap in a prompt. */
 const GAP_MARKER = "____";
 const MAX_RESPONSE_LENGTH = 80;
+/** In a 390 dp window. A second row needs the height of the header. */
+const LETTERS_PER_ROW = 7;
 
 /** Android keyboards ignore autoCorrect for their suggestions, except in this mode. */
 const KEYBOARD_TYPE = Platform.select({
@@ -54,7 +56,9 @@ export function TypedQuestion({
   const [beforeGap, afterGap] = question.prompt.split(GAP_MARKER);
   const accentedLetters = getAccentedLetters(topic.subjectLang);
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
-  const isHeaderHidden = useIsKeyboardVisible() && isCompact;
+  const isHeaderHidden =
+    useIsKeyboardVisible() &&
+    (isCompact || accentedLetters.length > LETTERS_PER_ROW);
   const isEmpty = response.trim() === "";
 
   const changeResponse = (text: string) => {
@@ -156,7 +160,6 @@ const styles = StyleSheet.create({
     fontSize: 17,
   },
   code: { fontFamily: FONT.code },
-  // Seven letters fit on a row of a 390 dp screen.
   letters: {
     flexDirection: "row",
     flexWrap: "wrap",

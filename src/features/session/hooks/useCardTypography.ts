@@ -9,13 +9,15 @@ import { getCardTextWidth } from "../components/LessonCard";
 import { fitFontSize } from "../services/fitFontSize";
 import { splitReading } from "../services/lessonText";
 
+const MAX_SENTENCE_SIZE = 28;
+
 /** Font sizes that keep a card's words, and its lines of code, unbroken. */
 export function useCardTypography({ topic, item }: SessionLesson) {
   const { width, height, fontScale } = useWindowDimensions();
   const textWidth =
     getCardTextWidth(width) / Math.min(fontScale, DISPLAY_FONT_SCALE_LIMIT);
   const isCompact = height < COMPACT_WINDOW_HEIGHT;
-  const maxSentenceSize = isCompact ? 20 : 28;
+  const maxSentenceSize = isCompact ? 20 : MAX_SENTENCE_SIZE;
 
   // Code breaks at its line ends, and Japanese after any character.
   const proseSeparator = topic.subjectLang === "ja" ? "" : " ";
@@ -35,7 +37,7 @@ export function useCardTypography({ topic, item }: SessionLesson) {
     meaningStyle: fitFontSize(
       item.meaning.split(" "),
       textWidth,
-      maxSentenceSize,
+      item.note === null ? MAX_SENTENCE_SIZE : maxSentenceSize,
     ),
     exampleStyle: fitFontSize(
       example.split(exampleSeparator),

@@ -17,8 +17,8 @@ import { useAppContext } from "../../../core/appContext";
 import { MINUTE_MS } from "../../../core/time/durations";
 import { useNowMs } from "../../../core/time/useNowMs";
 import { useTimeFormat } from "../../../core/time/useTimeFormat";
-import { ON_IMAGE_COLOR, ON_IMAGE_OVERLAY_COLOR } from "../../../theme/palette";
-import { FONT, SPACE } from "../../../theme/tokens";
+import { DARK_COLORS, ON_IMAGE_COLOR } from "../../../theme/palette";
+import { COMPACT_WINDOW_HEIGHT, FONT, SPACE } from "../../../theme/tokens";
 import type { SessionStepProps } from "../components/sessionStepProps";
 import { getSessionDeadline } from "../services/getNextDeadline";
 import { startLesson } from "../services/sessionActions";
@@ -57,7 +57,12 @@ export function RingingScreen({ session, lesson }: SessionStepProps) {
         isSunRising
       />
       <ScrollView
-        contentContainerStyle={[styles.content, { paddingTop: height / 12 }]}
+        contentContainerStyle={[
+          styles.content,
+          {
+            paddingTop: height < COMPACT_WINDOW_HEIGHT ? SPACE.lg : height / 12,
+          },
+        ]}
       >
         <AppText variant="headlineSmall" style={[styles.text, styles.date]}>
           {formatDate(getLocalDate(nowMs), "weekdayAndDay")}
@@ -86,7 +91,8 @@ export function RingingScreen({ session, lesson }: SessionStepProps) {
               count: session.lessons.length - session.currentQuestionIndex,
             })}
             color={ON_IMAGE_COLOR}
-            backgroundColor={ON_IMAGE_OVERLAY_COLOR}
+            // Opaque, because a long label pushes the pill onto the sun.
+            backgroundColor={DARK_COLORS.surfaceVariant}
           />
         </View>
       </ScrollView>

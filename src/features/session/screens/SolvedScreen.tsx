@@ -76,8 +76,8 @@ export function SolvedScreen({ session }: SolvedScreenProps) {
           <SunriseScene
             time="morning"
             horizon={80}
-            sunY={50}
-            sunDiameter={sceneHeight / 2.3}
+            sunY={57}
+            sunDiameter={sceneHeight / 2.6}
             groundColor={colors.background}
           >
             <AppIcon
