@@ -5,6 +5,7 @@ import type { UserSeed } from "../../../dev/seedUser";
 import type { Pack } from "../../../src/models/lesson";
 
 const DEFAULT_NOW = "2027-01-11T22:42:00Z";
+const TOUCH_INTERVAL_SECONDS = 0.016;
 
 export interface OpenOptions extends Omit<PreviewOptions, "seed"> {
   /** Without it, the app starts as a fresh install. topicIds are fetched from the server. */
@@ -73,18 +74,22 @@ export async function swipeLeft(locator: Locator) {
   const y = box.y + box.height / 2;
   const startX = page.viewportSize()!.width * 0.8;
   const session = await page.context().newCDPSession(page);
-  await session.send("Input.dispatchTouchEvent", {
-    type: "touchStart",
-    touchPoints: [{ x: startX, y }],
-  });
-  for (let x = startX; x > 10; x -= 20) {
-    await session.send("Input.dispatchTouchEvent", {
-      type: "touchMove",
-      touchPoints: [{ x, y }],
+  // Explicit timestamps keep the release velocity independent of the CPU load.
+  let timestampSeconds = Date.now() / 1000;
+  const sendTouch = (
+    type: "touchStart" | "touchMove" | "touchEnd",
+    touchPoints: { x: number; y: number }[],
+  ) => {
+    timestampSeconds += TOUCH_INTERVAL_SECONDS;
+    return session.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints,
+      timestamp: timestampSeconds,
     });
+  };
+  await sendTouch("touchStart", [{ x: startX, y }]);
+  for (let x = startX; x > 10; x -= 20) {
+    await sendTouch("touchMove", [{ x, y }]);
   }
-  await session.send("Input.dispatchTouchEvent", {
-    type: "touchEnd",
-    touchPoints: [],
-  });
+  await sendTouch("touchEnd", []);
 }
