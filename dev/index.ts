@@ -7,7 +7,7 @@ import {
 import { name } from "../app.json";
 import { createApp } from "../src/app/createApp";
 import { createPhoneDependencies } from "../src/core/platform/phone/createPhoneDependencies";
-import { FakeBilling } from "./fakes/FakeBilling";
+import { StoredFakeBilling } from "./fakes/StoredFakeBilling";
 
 const API_PORT = 8000;
 
@@ -29,7 +29,7 @@ const phoneDependencies = createPhoneDependencies();
 const App = createApp({
   ...phoneDependencies,
   apiBaseUrl: getLocalApiBaseUrl(),
-  billing: new FakeBilling(phoneDependencies.clock),
+  billing: new StoredFakeBilling(phoneDependencies),
 });
 
 AppRegistry.registerComponent(name, () => App);

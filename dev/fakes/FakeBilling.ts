@@ -21,8 +21,7 @@ export class FakeBilling implements Billing {
   /** While true, no call settles. */
   isUnresponsive = false;
   managementOpenCount = 0;
-  private subscription: { productId: string; expiresAtMs: number } | null =
-    null;
+  subscription: { productId: string; expiresAtMs: number } | null = null;
 
   constructor(private readonly clock: Pick<Clock, "getNowMs">) {}
 

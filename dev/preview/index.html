@@ -17,7 +17,6 @@
       <h1>Wakelore preview</h1>
       <p id="status"></p>
       <div id="controls"></div>
-      <p>The phone lives in memory. Reloading gives a fresh install.</p>
     </aside>
     <script type="module" src="./panel.ts"></script>
   </body>

@@ -20,6 +20,10 @@ const CONTROL_GROUPS: Record<string, Record<string, Control>> = {
     "Silence the ring": (phone) => phone.pressVolumeKey(),
     "Leave the app": (phone) => phone.leaveApp(),
     "Force-quit": (phone) => phone.forceQuit(),
+    Reinstall: () =>
+      document
+        .querySelector("iframe")
+        ?.setAttribute("src", "./phone.html?reinstall"),
   },
   Network: {
     "Go offline": (phone) => setOnline(phone, false),

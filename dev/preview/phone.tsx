@@ -9,8 +9,10 @@ import { AppRoot } from "../../src/app/AppRoot";
 import { FakePhone } from "../fakes/FakePhone";
 import { seedUser } from "../seedUser";
 import { BrowserAudioOutput } from "./BrowserAudioOutput";
+import { readSavedPhone, savePhone } from "./savedPhone";
 
 const POLL_INTERVAL_MS = 100;
+const SAVE_INTERVAL_MS = 500;
 
 const {
   now,
@@ -22,12 +24,22 @@ const { timeZone, hour12 } = new Intl.DateTimeFormat(languageTag, {
   hour: "numeric",
 }).resolvedOptions();
 
+const isReinstall = new URLSearchParams(location.search).has("reinstall");
+const saved = isReinstall ? undefined : await readSavedPhone();
+
 const phone = new FakePhone({
   apiBaseUrl: import.meta.env.VITE_API_BASE_URL ?? "http://127.0.0.1:8000",
-  database: new Database(),
-  nowMs: now === undefined ? Date.now() : Date.parse(now),
+  database: new Database(saved?.databaseBytes),
+  nowMs:
+    now === undefined
+      ? Date.now() + (saved?.clockOffsetMs ?? 0)
+      : Date.parse(now),
   timeZone,
 });
+saved?.keyValues.forEach((value, key) =>
+  phone.keyValueStore.values.set(key, value),
+);
+phone.billing.subscription = saved?.subscription ?? null;
 phone.audioPlayer.output = new BrowserAudioOutput(phone.fileStore);
 phone.device.locale = {
   languageCodes: [new Intl.Locale(languageTag).language],
@@ -40,6 +52,7 @@ window.phone = phone;
 createRoot(document.getElementById("root")!).render(<PhoneScreen />);
 if (now === undefined) {
   void followRealTime();
+  setInterval(() => savePhone(phone), SAVE_INTERVAL_MS);
 }
 
 /** Shows the app while it is in the foreground, and otherwise a launcher. */
