@@ -90,6 +90,17 @@ test("swiping to the third card enables Answer", async ({ page }) => {
   await expect(answerButton).toBeEnabled();
 });
 
+test("a card that is dragged away, held and released moves on", async ({
+  page,
+}) => {
+  await openPreview(page, { user: { alarms: [{}] } });
+  await ringAndStartLesson(page);
+
+  await swipeLeft(page.getByText("Word", { exact: true }), { isHeld: true });
+
+  await expect(page.getByLabel("Card 2 of 3")).toBeVisible();
+});
+
 for (const kind of ["choice", "order", "typed", "gap"] as const) {
   test(`a real ${kind} question can be solved`, async ({ page }) => {
     const packs = [keepQuestionKind(await fetchPack("french"), kind)];

@@ -30,7 +30,7 @@ const HILL_PATHS = [
 /** Percentages of the sky. The steps scatter the stars with no visible pattern. */
 const STARS = Array.from({ length: 30 }, (_, index) => ({
   x: (index * 61.803 + 7) % 100,
-  y: (index * index * 11.37 + 4) % 52,
+  y: 28 + 24 * Math.sin(index ** 3),
   radius: 0.6 + (index % 3) * 0.3,
   opacity: 0.3 + (index % 4) * 0.15,
 }));

@@ -66,7 +66,7 @@ export function fireNextAlarm(page: Page) {
 }
 
 /** Swipes with a touch, because a mouse drag also presses the element. */
-export async function swipeLeft(locator: Locator) {
+export async function swipeLeft(locator: Locator, { isHeld = false } = {}) {
   const page = locator.page();
   // Waits until the element is laid out and receives touches.
   await locator.tap({ trial: true });
@@ -90,6 +90,10 @@ export async function swipeLeft(locator: Locator) {
   await sendTouch("touchStart", [{ x: startX, y }]);
   for (let x = startX; x > 10; x -= 20) {
     await sendTouch("touchMove", [{ x, y }]);
+  }
+  // A finger that rests before it lifts moves by a pixel now and then.
+  for (let step = 0; isHeld && step < 30; step += 1) {
+    await sendTouch("touchMove", [{ x: 10 + (step % 2), y }]);
   }
   await sendTouch("touchEnd", []);
 }

@@ -3,7 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
-import { Carousel, type CarouselRef } from "react-native-reanimated-carousel";
+import {
+  Carousel,
+  type CarouselPanGesture,
+  type CarouselRef,
+} from "react-native-reanimated-carousel";
+import { scheduleOnRN } from "react-native-worklets";
 
 import { ActionButton } from "../../../components/ActionButton";
 import { ScreenLayout } from "../../../components/ScreenLayout";
@@ -21,6 +26,8 @@ import { startChallenge } from "../services/sessionActions";
 
 /** Vertical drags below this horizontal distance scroll a long card. */
 const SWIPE_THRESHOLD = 12;
+/** A release below this speed, in dp per second, is a drag and not a flick. */
+const MAX_DRAG_VELOCITY = 200;
 /** The cards and their dots, in dp at a font scale of 1. */
 const MAX_DECK_HEIGHT = 560;
 
@@ -60,10 +67,25 @@ export function LessonScreen({ session, lesson }: SessionStepProps) {
     // A screen reader's activation sends no touch event.
     registerTouch(context);
   };
-  const showCard = (index: number) => {
+  const moveByCards = (cardCount: number) => {
+    const index = Math.min(
+      Math.max(cardIndex + cardCount, 0),
+      cards.length - 1,
+    );
     carouselRef.current?.scrollTo({ index, animated: !isMotionReduced });
     selectCard(index);
   };
+  // The carousel pages only on a flick, and would undo a slow drag however far it went.
+  const configureSwipe = (gesture: CarouselPanGesture) =>
+    gesture
+      .activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])
+      .onEnd(({ translationX, velocityX }) => {
+        "worklet";
+        const isDrag = Math.abs(velocityX) < MAX_DRAG_VELOCITY;
+        if (isDrag && Math.abs(translationX) > width / 3) {
+          scheduleOnRN(moveByCards, -Math.sign(translationX));
+        }
+      });
 
   return (
     <ScreenLayout
@@ -91,9 +113,7 @@ export function LessonScreen({ session, lesson }: SessionStepProps) {
           loop={false}
           itemSize={width}
           style={styles.carousel}
-          onConfigurePanGesture={(gesture) =>
-            gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])
-          }
+          onConfigurePanGesture={configureSwipe}
           onSnapToItem={selectCard}
           renderItem={({ item: { title, nextLabel, Content }, index }) => (
             <LessonCard
@@ -103,7 +123,7 @@ export function LessonScreen({ session, lesson }: SessionStepProps) {
               next={
                 nextLabel === null
                   ? undefined
-                  : { label: nextLabel, onPress: () => showCard(index + 1) }
+                  : { label: nextLabel, onPress: () => moveByCards(1) }
               }
             >
               <Content lesson={lesson} />
@@ -118,11 +138,9 @@ export function LessonScreen({ session, lesson }: SessionStepProps) {
             total: cards.length,
           })}
           accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-          onAccessibilityAction={({ nativeEvent }) => {
-            const index =
-              cardIndex + (nativeEvent.actionName === "increment" ? 1 : -1);
-            showCard(Math.min(Math.max(index, 0), cards.length - 1));
-          }}
+          onAccessibilityAction={({ nativeEvent }) =>
+            moveByCards(nativeEvent.actionName === "increment" ? 1 : -1)
+          }
           style={styles.dots}
         >
           {cards.map(({ title }, index) => (
