@@ -8,7 +8,7 @@ import {
 } from "./buildReleaseBundle";
 
 const OUTPUT_DIRECTORY = "build/bundles";
-const MAX_BYTECODE_SIZE = 4_700_000;
+const MAX_BYTECODE_SIZE = 4_200_000;
 
 const HERMESC_DIRECTORY =
   process.platform === "darwin" ? "osx-bin" : "linux64-bin";

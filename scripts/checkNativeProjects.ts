@@ -23,7 +23,6 @@ const KOTLIN_ROOT = `${ANDROID_MAIN}/java/com/wakelore/app`;
 const IOS_MODULE = "ios/Wakelore/AlarmSupport/AlarmSupportModule.mm";
 
 interface LinkedPackage {
-  root: string;
   platforms: { android: object | null; ios: object | null };
 }
 
@@ -175,9 +174,7 @@ function checkAndroidProject(): string[] {
   ];
 }
 
-function checkXcodeProject(
-  linkedPackages: Record<string, LinkedPackage>,
-): string[] {
+function checkXcodeProject(): string[] {
   const source = readText("ios/Wakelore.xcodeproj/project.pbxproj");
   const { objects } = parseOpenStep(source) as unknown as {
     objects: Record<string, XcodeObject>;
@@ -214,10 +211,7 @@ function checkXcodeProject(
     ),
   );
   const isBundled = (name: string) =>
-    builtFiles.some((file) => path.basename(file) === name) ||
-    Object.values(linkedPackages).some(({ root }) =>
-      existsSync(`${root}/fonts/${name}`),
-    );
+    builtFiles.some((file) => path.basename(file) === name);
   return [
     ...listMissing(
       "Xcode object",
@@ -245,7 +239,7 @@ const problems = [
   ...checkAutolinking(dependencies),
   ...checkCodegen(),
   ...checkAndroidProject(),
-  ...checkXcodeProject(dependencies),
+  ...checkXcodeProject(),
 ];
 console.log(problems.join("\n") || "The native projects are consistent.");
 process.exitCode = problems.length > 0 ? 1 : 0;

@@ -1,6 +1,6 @@
 /**
  * Writes the licence list of the About screen: the direct dependencies, every package
- * that Metro puts in a release bundle, and the fonts. The lock file's production
+ * that Metro puts in a release bundle, the fonts and the icons. The lock file's production
  * packages would also include React Native's build tools, which do not ship.
  */
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
@@ -30,6 +30,13 @@ interface Work {
   /** The licence without the notice. Undefined if the work has no licence file. */
   text?: string;
 }
+
+const ICON_SET: Work = {
+  name: "Material Design Icons",
+  licence: "Apache-2.0",
+  notice: "Pictogrammers",
+  text: "Licensed under the Apache License, Version 2.0. You may obtain a copy of the License at https://www.apache.org/licenses/LICENSE-2.0",
+};
 
 function readJson(filePath: string) {
   return JSON.parse(readFileSync(filePath, "utf8"));
@@ -74,20 +81,13 @@ function readPackage(directory: string): Work {
 }
 
 function readFonts(): Work[] {
-  const textFonts = readdirSync(FONT_DIRECTORY)
+  return readdirSync(FONT_DIRECTORY)
     .filter((fileName) => fileName.endsWith("-OFL.txt"))
     .map((fileName) => ({
       name: path.basename(fileName, "-OFL.txt"),
       licence: "OFL-1.1",
       ...readLicenceFile(`${FONT_DIRECTORY}/${fileName}`),
     }));
-  const iconFont = {
-    name: "Material Design Icons",
-    licence: "Apache-2.0",
-    notice: "Pictogrammers",
-    text: "Licensed under the Apache License, Version 2.0. You may obtain a copy of the License at https://www.apache.org/licenses/LICENSE-2.0",
-  };
-  return [...textFonts, iconFont];
 }
 
 /** Returns the text that most works under the licence have. */
@@ -113,9 +113,11 @@ const packageDirectories = new Set([
   ...PLATFORMS.flatMap(listBundledPackageDirectories),
 ]);
 const worksByName = new Map(
-  [...readFonts(), ...[...packageDirectories].sort().map(readPackage)].map(
-    (work) => [work.name, work],
-  ),
+  [
+    ICON_SET,
+    ...readFonts(),
+    ...[...packageDirectories].sort().map(readPackage),
+  ].map((work) => [work.name, work]),
 );
 const sortedWorks = [...worksByName.values()].sort((first, second) =>
   first.name < second.name ? -1 : 1,

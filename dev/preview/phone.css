@@ -14,10 +14,6 @@
   font-family: "Figtree-SemiBold";
   src: url("../../assets/fonts/Figtree-SemiBold.ttf");
 }
-@font-face {
-  font-family: "MaterialDesignIcons";
-  src: url("@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf");
-}
 
 html,
 body,

@@ -1,10 +1,11 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from "@react-native-vector-icons/material-design-icons/static";
+import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
+import Svg, { Path } from "react-native-svg";
 
-export type IconName = MaterialDesignIconsIconName;
+import iconPaths from "../generated/iconPaths.json";
+
+/** To add an icon, list it in scripts/generateIconPaths.ts and run `npm run generate`. */
+export type IconName = keyof typeof iconPaths;
 
 interface AppIconProps {
   name: IconName;
@@ -16,11 +17,19 @@ interface AppIconProps {
 export function AppIcon({ name, size = 24, color }: AppIconProps) {
   const { colors } = useTheme();
   return (
-    <MaterialDesignIcons
+    <Svg
       aria-hidden
-      name={name}
-      size={size}
-      color={color ?? colors.onSurfaceVariant}
-    />
+      pointerEvents="none"
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      style={styles.icon}
+    >
+      <Path d={iconPaths[name]} fill={color ?? colors.onSurfaceVariant} />
+    </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
+});

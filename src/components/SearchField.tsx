@@ -21,6 +21,8 @@ export function SearchField({
   const { colors } = useTheme();
   return (
     <Searchbar
+      icon="magnify"
+      clearIcon="close"
       value={query}
       onChangeText={onChange}
       placeholder={label}

@@ -1,4 +1,4 @@
-import * as v from "valibot";
+import { type Decoder, formatShort } from "decoders";
 
 import type { AppContext } from "./appContext";
 import { runReported } from "./runReported";
@@ -7,11 +7,14 @@ import { runReported } from "./runReported";
 export function readStoredValue<Value>(
   context: AppContext,
   key: string,
-  schema: v.GenericSchema<unknown, Value>,
+  schema: Decoder<Value>,
 ): Promise<Value | undefined> {
   return runReported(context, `read ${key}`, async () => {
     const json = await context.keyValueStore.getItem(key);
-    return json === null ? undefined : v.parse(schema, JSON.parse(json));
+    // The default formatter would put the stored value in the crash report.
+    return json === null
+      ? undefined
+      : schema.verify(JSON.parse(json), formatShort);
   });
 }
 

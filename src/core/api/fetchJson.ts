@@ -1,5 +1,5 @@
+import type { Decoder } from "decoders";
 import createClient, { type Client } from "openapi-fetch";
-import * as v from "valibot";
 
 import type { paths } from "../../generated/api";
 import type { AppContext } from "../appContext";
@@ -9,7 +9,7 @@ import { runRequest } from "./runRequest";
 /** Sends a typed request, and validates its body. Throws DownloadError. */
 export async function fetchJson<Body>(
   context: AppContext,
-  schema: v.GenericSchema<unknown, Body>,
+  schema: Decoder<Body>,
   send: (
     client: Client<paths>,
     signal: AbortSignal,
@@ -25,12 +25,12 @@ export async function fetchJson<Body>(
       `${response.url} returned status ${response.status}`,
     );
   }
-  const result = v.safeParse(schema, data);
-  if (!result.success) {
+  const result = schema.decode(data);
+  if (!result.ok) {
     throw new DownloadError(
       "invalid",
       `The body of ${response.url} does not match its schema`,
     );
   }
-  return result.output;
+  return result.value;
 }

@@ -1,4 +1,4 @@
-import * as v from "valibot";
+import * as d from "decoders";
 
 import {
   type CatalogTopic,
@@ -9,79 +9,81 @@ import {
   TOPIC_FIELDS,
 } from "../../models/lesson";
 
-const optionalTextSchema = v.nullable(v.string());
-const textListSchema = v.array(v.string());
+const optionalTextSchema = d.nullable(d.string);
+const textListSchema = d.array(d.string);
 
-const topicSchema = v.object({
+const topicFields = {
   // An id becomes part of a URL and of a file name.
-  id: v.pipe(v.string(), v.regex(/^[a-z0-9-]+$/)),
-  field: v.picklist(TOPIC_FIELDS),
-  title: v.string(),
-  subjectLang: v.string(),
-  packVersion: v.number(),
-});
+  id: d.regex(/^[a-z0-9-]+$/, "Must be lower-case letters, digits and hyphens"),
+  field: d.oneOf(TOPIC_FIELDS),
+  title: d.string,
+  subjectLang: d.string,
+  packVersion: d.number,
+};
 
-export const catalogTopicSchema = v.object({
-  ...topicSchema.entries,
-  itemCounts: v.object({
-    easy: v.number(),
-    normal: v.number(),
-    hard: v.number(),
+const catalogTopicFields = {
+  ...topicFields,
+  itemCounts: d.object({
+    easy: d.number,
+    normal: d.number,
+    hard: d.number,
   }),
-}) satisfies v.GenericSchema<unknown, CatalogTopic>;
+};
+
+export const catalogTopicSchema: d.Decoder<CatalogTopic> =
+  d.object(catalogTopicFields);
 
 /** Any field is valid, so that the server can add one for a later release. */
-export const catalogSchema = v.object({
-  topics: v.pipe(
-    v.array(v.object({ ...catalogTopicSchema.entries, field: v.string() })),
-    v.minLength(1),
-  ),
+export const catalogSchema = d.object({
+  topics: d.array(d.object({ ...catalogTopicFields, field: d.string }), {
+    min: 1,
+  }),
 });
 
-export const versionListSchema = v.object({
-  versions: v.array(
-    v.object({
-      version: v.number(),
-      packs: v.array(
-        v.object({
-          explainLang: v.string(),
-          difficulty: v.string(),
-          sha256: v.string(),
+export const versionListSchema = d.object({
+  versions: d.array(
+    d.object({
+      version: d.number,
+      packs: d.array(
+        d.object({
+          explainLang: d.string,
+          difficulty: d.string,
+          sha256: d.string,
         }),
       ),
     }),
   ),
 });
 
-const questionSchema: v.GenericSchema<unknown, Question> = v.object({
-  id: v.string(),
-  itemId: v.string(),
-  kind: v.picklist(["choice", "typed", "gap", "order"]),
-  prompt: v.string(),
+const questionSchema: d.Decoder<Question> = d.object({
+  id: d.string,
+  itemId: d.string,
+  kind: d.oneOf(["choice", "typed", "gap", "order"]),
+  prompt: d.string,
   hint: optionalTextSchema,
   options: textListSchema,
-  answer: v.string(),
+  answer: d.string,
   acceptedAnswers: textListSchema,
   tokens: textListSchema,
 });
 
-const itemSchema: v.GenericSchema<unknown, LessonItem> = v.object({
-  id: v.string(),
-  topicId: v.string(),
-  difficulty: v.picklist(DIFFICULTIES),
-  explainLang: v.string(),
-  term: v.string(),
-  meaning: v.string(),
-  example: v.string(),
+const itemSchema: d.Decoder<LessonItem> = d.object({
+  id: d.string,
+  topicId: d.string,
+  difficulty: d.oneOf(DIFFICULTIES),
+  explainLang: d.string,
+  term: d.string,
+  meaning: d.string,
+  example: d.string,
   exampleSentence: optionalTextSchema,
   exampleTranslation: optionalTextSchema,
   preciseSense: optionalTextSchema,
   note: optionalTextSchema,
   // Only an answer ends a session.
-  questions: v.pipe(v.array(questionSchema), v.minLength(1)),
+  questions: d.array(questionSchema, { min: 1 }),
 });
 
-export const packSchema: v.GenericSchema<unknown, Pack> = v.object({
-  topic: topicSchema,
-  items: v.array(itemSchema),
+export const packSchema: d.Decoder<Pack> = d.object({
+  topic: d.object(topicFields),
+  items: d.array(itemSchema),
 });

@@ -1,4 +1,4 @@
-import * as v from "valibot";
+import * as d from "decoders";
 
 import {
   type Alarm,
@@ -11,22 +11,20 @@ import {
   RING_SOUNDS,
 } from "../../../models/alarm";
 
-function defineIntegerRange(min: number, max: number) {
-  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
-}
-
-const alarmDraftSchema = v.object({
-  hour: defineIntegerRange(0, 23),
-  minute: defineIntegerRange(0, 59),
-  weekdays: v.pipe(
-    v.array(defineIntegerRange(0, 6)),
-    v.transform((weekdays) => [...new Set(weekdays)].sort()),
+const alarmDraftSchema = d.object({
+  hour: d.between(0, 23, d.integer),
+  minute: d.between(0, 59, d.integer),
+  weekdays: d
+    .array(d.between(0, 6, d.integer))
+    .transform((weekdays) => [...new Set(weekdays)].sort()),
+  label: d.sized(
+    d.string.transform((label) => label.trim()),
+    { max: MAX_LABEL_LENGTH },
   ),
-  label: v.pipe(v.string(), v.trim(), v.maxLength(MAX_LABEL_LENGTH)),
-  sound: v.picklist(RING_SOUNDS),
-  topicId: v.string(),
-  questionCount: v.picklist(QUESTION_COUNT_OPTIONS),
-  returnMinutes: v.picklist(RETURN_MINUTES_OPTIONS),
+  sound: d.oneOf(RING_SOUNDS),
+  topicId: d.string,
+  questionCount: d.oneOf(QUESTION_COUNT_OPTIONS),
+  returnMinutes: d.oneOf(RETURN_MINUTES_OPTIONS),
 });
 
 export class AlarmLimitError extends Error {
@@ -46,11 +44,7 @@ export class DuplicateAlarmError extends Error {
 
 /** Returns only the draft's fields, normalized. Throws an error that names each invalid field. */
 export function parseAlarmDraft(draft: AlarmDraft): AlarmDraft {
-  const result = v.safeParse(alarmDraftSchema, draft);
-  if (!result.success) {
-    throw new RangeError(v.summarize(result.issues));
-  }
-  return result.output;
+  return alarmDraftSchema.verify(draft, d.formatShort);
 }
 
 /** Throws AlarmLimitError or DuplicateAlarmError. */

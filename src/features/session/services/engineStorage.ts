@@ -1,5 +1,5 @@
+import * as d from "decoders";
 import { atom } from "jotai";
-import * as v from "valibot";
 
 import {
   alarmListAtom,
@@ -49,7 +49,7 @@ export async function loadEngineState(context: AppContext): Promise<void> {
   const { clock, crashReporter, sqlDriver, store } = context;
   const storedValues = await runWithTimeout(context, "load stored values", () =>
     Promise.all([
-      readStoredValue(context, TEST_ALARM_KEY, v.nullable(v.number())),
+      readStoredValue(context, TEST_ALARM_KEY, d.nullable(d.number)),
       loadUserSettings(context),
       loadEntitlement(context),
     ]),

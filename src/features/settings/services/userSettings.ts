@@ -1,5 +1,5 @@
+import * as d from "decoders";
 import { atom } from "jotai";
-import * as v from "valibot";
 
 import { userSettingsAtom } from "../../../atoms/settings";
 import type { AppContext } from "../../../core/appContext";
@@ -17,18 +17,19 @@ const SETTINGS_KEY = "settings";
 /** What a failed write reverts to. It differs from userSettingsAtom while a write is pending. */
 const storedSettingsAtom = atom(DEFAULT_USER_SETTINGS);
 
+function withFallback<Value>(schema: d.Decoder<Value>, fallback: Value) {
+  return d.either(schema, d.always(fallback));
+}
+
 /** Each invalid field falls back to its default, and the others are kept. */
 function createSettingsSchema(defaults: UserSettings) {
-  return v.object({
-    explainLang: v.fallback(v.picklist(LESSON_LANGUAGES), defaults.explainLang),
-    difficulty: v.fallback(v.picklist(DIFFICULTIES), defaults.difficulty),
-    sleepVolume: v.fallback(
-      v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
-      defaults.sleepVolume,
-    ),
-    theme: v.fallback(v.picklist(THEME_PREFERENCES), defaults.theme),
-    hasCompletedOnboarding: v.fallback(
-      v.boolean(),
+  return d.object({
+    explainLang: withFallback(d.oneOf(LESSON_LANGUAGES), defaults.explainLang),
+    difficulty: withFallback(d.oneOf(DIFFICULTIES), defaults.difficulty),
+    sleepVolume: withFallback(d.between(0, 1), defaults.sleepVolume),
+    theme: withFallback(d.oneOf(THEME_PREFERENCES), defaults.theme),
+    hasCompletedOnboarding: withFallback(
+      d.boolean,
       defaults.hasCompletedOnboarding,
     ),
   });

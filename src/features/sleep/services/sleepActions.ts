@@ -1,4 +1,4 @@
-import * as v from "valibot";
+import * as d from "decoders";
 
 import { sessionAtom } from "../../../atoms/alarms";
 import { isSleepActiveAtom, sleepSelectionAtom } from "../../../atoms/sleep";
@@ -21,9 +21,9 @@ import { prepareSoundFile } from "./soundFiles";
 
 const SELECTION_KEY = "sleepSelection";
 
-const selectionSchema = v.object({
-  soundId: v.picklist(SLEEP_SOUND_IDS),
-  mode: v.picklist(SLEEP_MODES),
+const selectionSchema = d.object({
+  soundId: d.oneOf(SLEEP_SOUND_IDS),
+  mode: d.oneOf(SLEEP_MODES),
 });
 
 export async function loadSleepSelection(context: AppContext): Promise<void> {

@@ -1,5 +1,5 @@
+import * as d from "decoders";
 import { atom } from "jotai";
-import * as v from "valibot";
 
 import { soundDownloadsAtom, storedDigestsAtom } from "../../../atoms/sleep";
 import {
@@ -19,14 +19,14 @@ import {
   sha256Schema,
 } from "./storedSounds";
 
-const catalogSchema = v.object({
-  sounds: v.array(
+const catalogSchema = d.object({
+  sounds: d.array(
     // Any id is valid, so that the server can add a sound for a later release.
-    v.object({ id: v.string(), byteSize: v.number(), sha256: sha256Schema }),
+    d.object({ id: d.string, byteSize: d.number, sha256: sha256Schema }),
   ),
 });
 
-type CatalogSound = v.InferOutput<typeof catalogSchema>["sounds"][number];
+type CatalogSound = d.DecoderType<typeof catalogSchema>["sounds"][number];
 
 /** The server's sounds, as last fetched. */
 const catalogAtom = atom<CatalogSound[]>([]);

@@ -1,4 +1,4 @@
-import * as v from "valibot";
+import * as d from "decoders";
 
 import { type BySoundId, storedDigestsAtom } from "../../../atoms/sleep";
 import type { AppContext } from "../../../core/appContext";
@@ -9,8 +9,11 @@ import { SLEEP_SOUND_IDS, type SleepSoundId } from "../../../models/sleep";
 const DIGESTS_KEY = "sleepSoundDigests";
 
 // A digest becomes part of a file name.
-export const sha256Schema = v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/));
-const digestsSchema = v.record(v.picklist(SLEEP_SOUND_IDS), sha256Schema);
+export const sha256Schema = d.regex(
+  /^[0-9a-f]{64}$/,
+  "Must be a SHA-256 digest",
+);
+const digestsSchema = d.record(d.oneOf(SLEEP_SOUND_IDS), sha256Schema);
 
 /** Keeps only the sounds whose file exists: a backup restores the digests alone. */
 export async function loadStoredSounds(context: AppContext): Promise<void> {

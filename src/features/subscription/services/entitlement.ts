@@ -1,4 +1,4 @@
-import * as v from "valibot";
+import * as d from "decoders";
 
 import { entitlementAtom, limitsAtom } from "../../../atoms/subscription";
 import type { AppContext } from "../../../core/appContext";
@@ -18,11 +18,11 @@ import { waitForStore } from "./storeRequest";
 const ENTITLEMENT_KEY = "entitlement";
 const CACHE_LIFETIME_MS = 7 * DAY_MS;
 
-const entitlementSchema = v.object({
-  isPro: v.boolean(),
-  productId: v.nullable(v.string()),
-  expiresAt: v.nullable(v.string()),
-  lastCheckedAt: v.string(),
+const entitlementSchema = d.object({
+  isPro: d.boolean,
+  productId: d.nullable(d.string),
+  expiresAt: d.nullable(d.string),
+  lastCheckedAt: d.string,
 });
 
 export function getEntitlementLimits(

@@ -1,4 +1,4 @@
-import * as v from "valibot";
+import { formatShort } from "decoders";
 
 import { DownloadError } from "../../../core/api/downloadError";
 import { downloadVerifiedFile } from "../../../core/api/downloadVerifiedFile";
@@ -81,7 +81,7 @@ async function fetchPackFile(
 
 function parsePack(json: string): Pack {
   try {
-    return v.parse(packSchema, JSON.parse(json));
+    return packSchema.verify(JSON.parse(json), formatShort);
   } catch {
     throw new DownloadError("invalid", "The body does not match packSchema");
   }

@@ -1,4 +1,4 @@
-import * as v from "valibot";
+import * as d from "decoders";
 
 import { fetchedCatalogsAtom, lessonLanguageAtom } from "../../../atoms/topics";
 import {
@@ -21,9 +21,9 @@ import {
 
 const CATALOGS_KEY = "topicCatalogs";
 
-const catalogsSchema = v.record(
-  v.picklist(LESSON_LANGUAGES),
-  v.array(catalogTopicSchema),
+const catalogsSchema = d.record(
+  d.oneOf(LESSON_LANGUAGES),
+  d.array(catalogTopicSchema),
 );
 
 export async function loadCachedCatalogs(context: AppContext): Promise<void> {
