@@ -3,6 +3,7 @@
 import csv
 import io
 import wave
+import zipfile
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import replace
 from typing import Any
@@ -109,6 +110,20 @@ def encode_xlsx(*grids: Iterable[list[Any]]) -> bytes:
             sheet.append(values)
     output = io.BytesIO()
     workbook.save(output)
+    return output.getvalue()
+
+
+def replace_in_xlsx(content: bytes, old_xml: str, new_xml: str) -> bytes:
+    """Edit a workbook's XML, to get markup that openpyxl does not write."""
+    output = io.BytesIO()
+    with (
+        zipfile.ZipFile(io.BytesIO(content)) as source,
+        zipfile.ZipFile(output, "w", zipfile.ZIP_DEFLATED) as target,
+    ):
+        members = {name: source.read(name).decode() for name in source.namelist()}
+        assert any(old_xml in xml for xml in members.values()), f"no member contains {old_xml=}"
+        for name, xml in members.items():
+            target.writestr(name, xml.replace(old_xml, new_xml))
     return output.getvalue()
 
 

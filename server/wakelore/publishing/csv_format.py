@@ -9,7 +9,7 @@ from wakelore.publishing.columns import COLUMN_NAMES, convert_to_cells
 from wakelore.publishing.formula_escaping import escape_formula
 from wakelore.publishing.lesson import Lesson
 from wakelore.publishing.problems import InvalidFileError, Problem
-from wakelore.publishing.table import HEADER_SEARCH_ROW_COUNT, is_header
+from wakelore.publishing.table import HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, is_header
 
 DELIMITERS = ",;\t"
 
@@ -46,6 +46,6 @@ def _find_delimiter(text: str) -> str:
     """Return the delimiter that splits the header. Lesson text never affects the result."""
     for line in islice(io.StringIO(text, newline=""), HEADER_SEARCH_ROW_COUNT):
         for delimiter in DELIMITERS:
-            if is_header(line.replace('"', "").split(delimiter)):
+            if is_header(line.replace('"', "").split(delimiter, MAX_COLUMN_COUNT)):
                 return delimiter
     return ","

@@ -15,6 +15,10 @@ from wakelore.publishing.problems import InvalidFileError, Problem
 from wakelore.publishing.table import HEADER_SEARCH_ROW_COUNT, get_column_name, is_header
 
 MAX_UNCOMPRESSED_BYTE_SIZE = 50_000_000
+# Formatted empty rows and cells take as long to parse as lessons do. For comparison, 10,000
+# lessons have about 300,000 elements.
+MAX_XML_ELEMENT_COUNT = 600_000
+MAX_XML_ROW_COUNT = 100_000
 
 # openpyxl has no exception type of its own for a damaged workbook.
 _READ_ERRORS = (zipfile.BadZipFile, zlib.error, ParseError, LookupError, OSError, ValueError)
@@ -31,11 +35,15 @@ _CONVERTED_TYPES = {
 def read_xlsx_grid(content: bytes) -> Iterator[list[str]]:
     problems: list[Problem] = []
     try:
-        _check_uncompressed_size(content)
+        _check_archive_size(content)
         workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True)
         with closing(workbook):
             column_names: list[str | None] = []
             for cells in _find_lesson_sheet(workbook).iter_rows():
+                # One formatted row at the bottom of a sheet puts a million of these before it.
+                if not cells:
+                    yield []
+                    continue
                 values = ["" if cell.value is None else str(cell.value) for cell in cells]
                 problems += [
                     _describe_conversion(cell, column_name)
@@ -52,11 +60,20 @@ def read_xlsx_grid(content: bytes) -> Iterator[list[str]]:
         raise InvalidFileError(*problems)
 
 
-def _check_uncompressed_size(content: bytes) -> None:
+def _check_archive_size(content: bytes) -> None:
+    """Runs before load_workbook, which can parse whole sheets before it returns a row."""
     with zipfile.ZipFile(io.BytesIO(content)) as archive:
-        byte_size = sum(member.file_size for member in archive.infolist())
-    if byte_size > MAX_UNCOMPRESSED_BYTE_SIZE:
-        message = "The workbook unpacks to more than 50 MB. Copy the lessons into a new one."
+        members = archive.infolist()
+        if sum(member.file_size for member in members) > MAX_UNCOMPRESSED_BYTE_SIZE:
+            message = "The workbook unpacks to more than 50 MB. Copy the lessons into a new one."
+            raise InvalidFileError(Problem(message))
+        xml = b"".join(map(archive.read, members))
+    element_count = xml.count(b"<") - xml.count(b"</")
+    if element_count > MAX_XML_ELEMENT_COUNT or xml.count(b"<row") > MAX_XML_ROW_COUNT:
+        message = (
+            "The workbook has too many rows or cells, counting empty ones. "
+            "Copy only the lessons into a new one."
+        )
         raise InvalidFileError(Problem(message))
 
 
@@ -72,7 +89,7 @@ def _has_header(sheet: Any) -> bool:
     # Some programs record a wrong sheet size, which read-only mode would otherwise trust.
     sheet.reset_dimensions()
     rows = islice(sheet.iter_rows(values_only=True), HEADER_SEARCH_ROW_COUNT)
-    return any(is_header([str(value) for value in values]) for values in rows)
+    return any(is_header([str(value) for value in values if value]) for values in rows)
 
 
 def _is_converted_cell(cell: Any) -> bool:
