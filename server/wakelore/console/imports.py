@@ -13,9 +13,9 @@ from wakelore.extensions import db
 from wakelore.imports.workflow import StalePreviewError, publish_import, retry_import
 from wakelore.models import ImportState, LessonImport
 from wakelore.publishing.columns import convert_to_lesson
-from wakelore.publishing.comparison import compare_lessons
+from wakelore.publishing.comparison import compare_languages, compare_lessons
 from wakelore.publishing.csv_format import write_csv
-from wakelore.publishing.versions import find_lesson_set, read_lessons
+from wakelore.publishing.versions import find_lesson_sets, read_lessons
 
 PAGE_SIZE = 100
 
@@ -65,15 +65,23 @@ def submit_retry(import_id: UUID) -> ResponseReturnValue:
 
 
 def _render_preview(lesson_import: LessonImport) -> str:
-    lesson_set = find_lesson_set(lesson_import.topic, lesson_import.explain_lang)
+    lesson_sets = find_lesson_sets(lesson_import.topic)
+    lesson_set = lesson_sets.get(lesson_import.explain_lang)
     published = read_lessons(lesson_set)
     uploaded = [convert_to_lesson(cells) for cells in lesson_import.rows]
     changes = compare_lessons(published, uploaded)
+    mismatches_by_language = {
+        language: mismatches
+        for language, other_set in lesson_sets.items()
+        if language != lesson_import.explain_lang
+        and (mismatches := compare_languages(uploaded, read_lessons(other_set)))
+    }
     return render_template(
         "imports/preview.html",
         lesson_import=lesson_import,
         previewed_sha256=lesson_set.sha256 if lesson_set else "",
         is_identical=published == uploaded,
+        mismatches_by_language=mismatches_by_language,
         counts=Counter(change.kind for change in changes),
         page=select_page(changes, PAGE_SIZE),
     )

@@ -10,7 +10,7 @@ from wakelore.languages import LESSON_LANGUAGES
 from wakelore.models import ImportState, LessonImport, Topic
 from wakelore.models.base import get_current_time
 from wakelore.publishing.columns import convert_to_lesson
-from wakelore.publishing.versions import find_lesson_set, lock_topic, publish_version
+from wakelore.publishing.versions import find_lesson_sets, lock_topic, publish_version
 
 MAX_LESSON_FILE_BYTE_SIZE = 5_000_000
 MAX_FILE_NAME_LENGTH = 120
@@ -57,7 +57,7 @@ def publish_import(lesson_import: LessonImport, previewed_sha256: str, email: st
     if lesson_import.state is not ImportState.READY:
         return
     language = lesson_import.explain_lang
-    lesson_set = find_lesson_set(topic, language)
+    lesson_set = find_lesson_sets(topic).get(language)
     if previewed_sha256 != (lesson_set.sha256 if lesson_set else ""):
         raise StalePreviewError
     publish_version(

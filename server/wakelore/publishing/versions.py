@@ -35,8 +35,12 @@ def find_versions(topic_id: str) -> Sequence[TopicVersion]:
     ).all()
 
 
-def find_lesson_set(topic: Topic, explain_lang: str) -> LessonSet | None:
-    return db.session.get(LessonSet, (topic.id, topic.latest_version, explain_lang))
+def find_lesson_sets(topic: Topic) -> dict[str, LessonSet]:
+    """Return the newest version's lesson sets by lesson language."""
+    latest = db.session.get(TopicVersion, (topic.id, topic.latest_version))
+    return (
+        {lesson_set.explain_lang: lesson_set for lesson_set in latest.lesson_sets} if latest else {}
+    )
 
 
 def read_lessons(lesson_set: LessonSet | None) -> list[Lesson]:
@@ -66,16 +70,18 @@ def publish_version(
     Returns None when it would equal the newest version. The caller gets topic from lock_topic
     and commits, so that publications are serialized and each is one transaction.
     """
-    latest = db.session.get(TopicVersion, (topic.id, topic.latest_version))
-    current_sets = {item.explain_lang: item for item in latest.lesson_sets} if latest else {}
+    current_sets = find_lesson_sets(topic)
     all_lessons = {
         language: read_lessons(lesson_set)
         for language, lesson_set in current_sets.items()
         if language not in lessons_by_language
     } | dict(lessons_by_language)
     editions = {language: create_edition(topic, language) for language in all_lessons}
-    new_sets = [_build_lesson_set(editions[key], lessons) for key, lessons in all_lessons.items()]
-    if {item.sha256 for item in new_sets} == {item.sha256 for item in current_sets.values()}:
+    new_sets = [
+        _build_lesson_set(editions[language], lessons) for language, lessons in all_lessons.items()
+    ]
+    current_digests = {lesson_set.sha256 for lesson_set in current_sets.values()}
+    if {lesson_set.sha256 for lesson_set in new_sets} == current_digests:
         return None
 
     topic.latest_version += 1

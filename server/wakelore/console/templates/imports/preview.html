@@ -2,16 +2,19 @@
 {% set tones = {"added": "success", "changed": "info", "removed": "error"} %}
 {% block action %}
   {% if not is_identical %}
+    {% set warning = "The file does not match the topic’s other languages. " if mismatches_by_language %}
+    {% set removal = ", and remove " ~ counts.removed | format_count("lesson") if counts.removed %}
     {{ ui.render_action(
       url_for(".submit_publication", import_id=lesson_import.id),
       "Publish",
       style="primary",
-      confirmation=("Publish, and remove " ~ counts.removed | format_count("lesson") ~ "?") if counts.removed,
+      confirmation=(warning ~ "Publish" ~ removal ~ "?") if warning or removal,
       previewed_sha256=previewed_sha256,
     ) }}
   {% endif %}
 {% endblock %}
 {% block result %}
+  {% if mismatches_by_language %}{% include "imports/language_mismatches.html" %}{% endif %}
   {% if is_identical %}
     {% call ui.render_status("check", "Nothing to publish", "success") %}
       <p class="muted">The file has the same lessons as the live version.</p>
