@@ -11,6 +11,7 @@ from tests.builders import (
     build_rows,
     encode_csv,
     encode_xlsx,
+    replace_in_xlsx,
 )
 from tests.publishing.readers import read_csv_rows, read_xlsx_rows
 from wakelore.publishing.columns import convert_to_lesson, split_list
@@ -126,12 +127,25 @@ def test_export_saved_as_xlsx_is_read_back_unchanged() -> None:
     assert read_xlsx_rows(encode_xlsx(csv.reader(exported_lines))) == [row]
 
 
+def test_xlsx_escaped_carriage_return_is_part_of_the_line_break() -> None:
+    [row] = read_xlsx_rows(encode_xlsx(build_grid([build_easy_row(example="a_x000D_\nb")])))
+    assert row["example"] == "a\nb"
+
+
 def test_xlsx_with_two_lesson_sheets_is_refused() -> None:
     with pytest.raises(InvalidFileError, match="Several sheets"):
         read_xlsx_rows(encode_xlsx(GRID, GRID))
 
 
-@pytest.mark.parametrize("content", [CLEAN_CSV, encode_xlsx(GRID)[:2000]], ids=["csv", "truncated"])
+@pytest.mark.parametrize(
+    "content",
+    [
+        CLEAN_CSV,
+        encode_xlsx(GRID)[:2000],
+        replace_in_xlsx(encode_xlsx(GRID), "<workbookView ", '<workbookView unknown="1" '),
+    ],
+    ids=["csv", "truncated", "unknown attribute"],
+)
 def test_damaged_xlsx_is_refused(content: bytes) -> None:
     with pytest.raises(InvalidFileError, match="not a readable XLSX"):
         read_xlsx_rows(content)

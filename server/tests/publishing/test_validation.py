@@ -85,8 +85,9 @@ def test_code_example_is_limited_to_three_short_lines(code: str, expected_count:
     assert len(find_problems(rows, field=TopicField.CODE)) == expected_count
 
 
-def test_japanese_text_needs_romaji() -> None:
-    rows = [build_easy_row(term="学校", example="大きい学校 (ookii gakkou)")]
+@pytest.mark.parametrize("term", ["学校", "学校 ( )"])
+def test_japanese_text_needs_romaji(term: str) -> None:
+    rows = [build_easy_row(term=term, example="大きい学校 (ookii gakkou)")]
     problems = find_problems(rows, subject_lang="ja")
     assert [problem.column for problem in problems if problem.row_number] == ["term"]
 

@@ -45,7 +45,9 @@ def find_contained_answer(text: str, answers: Iterable[str]) -> str | None:
 def split_romanized(text: str) -> tuple[str, str] | None:
     """Split "学校 (gakkou)" into its native text and romanization; None for any other form."""
     match = _ROMANIZED_TEXT.fullmatch(text)
-    return (match["native"], match["romanization"].strip()) if match else None
+    if match is None or match["romanization"].isspace():
+        return None
+    return match["native"], match["romanization"].strip()
 
 
 def get_typable_text(text: str, language: SubjectLanguage) -> str:

@@ -21,7 +21,15 @@ MAX_XML_ELEMENT_COUNT = 600_000
 MAX_XML_ROW_COUNT = 100_000
 
 # openpyxl has no exception type of its own for a damaged workbook.
-_READ_ERRORS = (zipfile.BadZipFile, zlib.error, ParseError, LookupError, OSError, ValueError)
+_READ_ERRORS = (
+    zipfile.BadZipFile,
+    zlib.error,
+    ParseError,
+    LookupError,
+    OSError,
+    TypeError,
+    ValueError,
+)
 # The number formats in which a spreadsheet displays a number as its plain digits.
 _PLAIN_NUMBER_FORMATS = ("General", "@", "0")
 _CONVERTED_TYPES = {
@@ -44,7 +52,7 @@ def read_xlsx_grid(content: bytes) -> Iterator[list[str]]:
                 if not cells:
                     yield []
                     continue
-                values = ["" if cell.value is None else str(cell.value) for cell in cells]
+                values = list(map(_get_cell_text, cells))
                 problems += [
                     _describe_conversion(cell, column_name)
                     for cell, column_name in zip(cells, column_names, strict=False)
@@ -90,6 +98,11 @@ def _has_header(sheet: Any) -> bool:
     sheet.reset_dimensions()
     rows = islice(sheet.iter_rows(values_only=True), HEADER_SEARCH_ROW_COUNT)
     return any(is_header([str(value) for value in values if value]) for values in rows)
+
+
+def _get_cell_text(cell: Any) -> str:
+    # Excel stores a carriage return as _x000D_, which openpyxl does not decode.
+    return "" if cell.value is None else str(cell.value).replace("_x000D_", "\r")
 
 
 def _is_converted_cell(cell: Any) -> bool:
