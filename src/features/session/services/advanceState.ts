@@ -44,7 +44,7 @@ export async function advanceState(
 
   const createDueSession = async (): Promise<AlarmSession | null> => {
     if (ringing !== null) {
-      return createAlarmSession(context, ringing, environment);
+      return createAlarmSession(context, ringing, state.session, environment);
     }
     if (context.store.get(storageStatusAtom) === "failed") {
       const isUnanswered =

@@ -9,18 +9,21 @@ import type { Occurrence } from "../../alarms/services/alarmOccurrences";
 import { type EngineEnvironment, getOccurrenceSchedule } from "./engineState";
 import { commitStatements, fallbackSessionAtom } from "./engineStorage";
 import { getNextReturnAt } from "./reduceSession";
-import { countFiredReturns } from "./ringSchedule";
+import { countUnseenReturns } from "./ringSchedule";
 import { selectLessons, selectStarterLessons } from "./selectLessons";
 
 export async function createAlarmSession(
   context: AppContext,
   occurrence: Occurrence,
+  previousSession: AlarmSession | null,
   environment: EngineEnvironment,
 ): Promise<AlarmSession> {
   const { alarm, instantMs } = occurrence;
   const { limits, nowMs } = environment;
   const schedule = getOccurrenceSchedule(occurrence, environment);
   const questionCount = Math.min(alarm.questionCount, limits.maxQuestionCount);
+  // Only one ring has returns scheduled. If it was a Pro session, this occurrence had none.
+  const hadReturns = !previousSession?.returnMinutes;
   // The answer that ends a deferral must retire its item before the next is selected.
   await runReported(context, "commit state", () => commitStatements(context));
   const lessons = await selectLessons(context, alarm.topicId, questionCount);
@@ -29,7 +32,7 @@ export async function createAlarmSession(
     alarmId: alarm.id,
     label: alarm.label,
     sound: alarm.sound,
-    returns: countFiredReturns(schedule, nowMs),
+    returns: hadReturns ? countUnseenReturns(schedule, nowMs) : 0,
     returnMinutes: schedule.returnMinutes,
     nextReturnAt: getNextReturnAt(schedule.returnMinutes, nowMs),
   };

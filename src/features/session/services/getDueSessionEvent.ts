@@ -22,17 +22,26 @@ export function getDueSessionEvent(
   activity: RingActivity | null,
   environment: EngineEnvironment,
 ): SessionEvent | null {
-  const { nowMs } = environment;
+  const { nowMs, schedulerKind } = environment;
   const schedule = getReturnSchedule(session, environment);
 
   if (schedule === null || schedule.returnMinutes === null) {
     return nowMs >= getSessionDeadline(session) ? { type: "expired" } : null;
   }
+  const isIdle =
+    activity !== null && nowMs - activity.lastActivityMs >= IDLE_TIMEOUT_MS;
   if (nowMs >= schedule.startMs) {
-    const returnCount = 1 + countFiredReturns(schedule, nowMs);
-    return { type: "returnFired", returnCount };
+    // An AlarmKit alert rings on while the app is suspended and has no heartbeat.
+    const isStillRinging =
+      schedulerKind === "alarmKit" && activity !== null && !isIdle;
+    return isStillRinging
+      ? { type: "returnPostponed" }
+      : {
+          type: "returnFired",
+          returnCount: 1 + countFiredReturns(schedule, nowMs),
+        };
   }
-  if (activity && nowMs - activity.lastActivityMs >= IDLE_TIMEOUT_MS) {
+  if (isIdle) {
     return { type: "silenced" };
   }
 

@@ -60,6 +60,26 @@ export function countFiredReturns(
     .length;
 }
 
+/** Counts the returns of an occurrence that the app has not seen until nowMs. */
+export function countUnseenReturns(
+  schedule: RingSchedule,
+  nowMs: number,
+): number {
+  switch (schedule.schedulerKind) {
+    case "android":
+      // The first ring starts the app, so the phone was off or not yet unlocked.
+      return 0;
+    case "alarmKit":
+      // Stop starts the app, so the first alert has been ringing all along.
+      return countFiredReturns(
+        { ...schedule, startMs: schedule.startMs + IDLE_TIMEOUT_MS },
+        nowMs,
+      );
+    case "iosNotifications":
+      return countFiredReturns(schedule, nowMs);
+  }
+}
+
 /**
  * Whether it is too late to start a session. iOS delivers returns without running
  * the app, so the window lasts until the user has had time to open the last one.
