@@ -16,6 +16,7 @@ import {
   replaceRemainingLessons,
 } from "../services/sessionActions";
 import { ChallengeScreen } from "./ChallengeScreen";
+import { FallbackSessionScreen } from "./FallbackSessionScreen";
 import { LessonScreen } from "./LessonScreen";
 import { RingingScreen } from "./RingingScreen";
 import { SolvedScreen } from "./SolvedScreen";
@@ -51,7 +52,7 @@ export function SessionScreen() {
               ...session.itemIds,
             ].join()}
             onError={handleRenderError}
-            renderFallback={() => null}
+            renderFallback={() => <FallbackSessionScreen session={session} />}
           >
             <OpenSessionStep session={session} />
           </ErrorBoundary>
