@@ -1,4 +1,5 @@
 import { useSetAtom } from "jotai";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import {
   ScrollView,
@@ -20,6 +21,7 @@ import { SCREEN_CONTENT_STYLE } from "../../../components/ScreenLayout";
 import { SunriseScene } from "../../../components/SunriseScene";
 import { useAnnouncement } from "../../../components/useAnnouncement";
 import { useAppContext } from "../../../core/appContext";
+import { MINUTE_MS } from "../../../core/time/durations";
 import { useTimeFormat } from "../../../core/time/useTimeFormat";
 import type { AlarmSession } from "../../../models/session";
 import { LIGHT_COLORS, SCENE_COLORS } from "../../../theme/palette";
@@ -28,6 +30,9 @@ import { StreakCard } from "../../progress/components/StreakCard";
 import { LearnedItemsCard } from "../components/LearnedItemsCard";
 import { TopicCompleteCard } from "../components/TopicCompleteCard";
 import { closeSolvedSession } from "../services/sessionActions";
+
+/** The screen is kept on, and over the lock screen, until this screen closes. */
+const CLOSE_TIMEOUT_MS = 2 * MINUTE_MS;
 
 interface SolvedScreenProps {
   session: AlarmSession;
@@ -43,6 +48,13 @@ export function SolvedScreen({ session }: SolvedScreenProps) {
   const sceneHeight = height * (isCompact ? 0.26 : 0.34) - insets.top;
   const { formatTime, getTimeOfDay } = useTimeFormat();
   const setLandingScreen = useSetAtom(landingScreenAtom);
+  useEffect(
+    () =>
+      context.clock.startTimer(CLOSE_TIMEOUT_MS, () =>
+        closeSolvedSession(context),
+      ),
+    [context],
+  );
 
   const solvedTime = getTimeOfDay(
     Date.parse(session.solvedAt ?? session.firedAt),
