@@ -2,16 +2,12 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import {
   createStaticNavigation,
   DefaultTheme,
-  type InitialState,
   type StaticParamList,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useAtom } from "jotai";
-import { useEffect } from "react";
 import { useTheme } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { type LandingScreen, landingScreenAtom } from "../atoms/navigation";
 import { AlarmDiagnosticsScreen } from "../features/alarms/screens/AlarmDiagnosticsScreen";
 import { AlarmEditorScreen } from "../features/alarms/screens/AlarmEditorScreen";
 import { AlarmsScreen } from "../features/alarms/screens/AlarmsScreen";
@@ -23,6 +19,7 @@ import { SettingsHubScreen } from "../features/settings/screens/SettingsHubScree
 import { SleepScreen } from "../features/sleep/screens/SleepScreen";
 import { TopicsScreen } from "../features/topics/screens/TopicsScreen";
 import { MainTabBar } from "./MainTabBar";
+import { useInitialState } from "./useInitialState";
 import { useToastDismissal } from "./useToastDismissal";
 
 const MainTabs = createBottomTabNavigator({
@@ -69,22 +66,9 @@ declare global {
 
 const Navigation = createStaticNavigation(MainStack);
 
-const SETTINGS_TAB = {
-  name: "Tabs",
-  state: { routes: [{ name: "Settings" }] },
-};
-
-const INITIAL_STATES: Record<LandingScreen, InitialState | undefined> = {
-  alarms: undefined,
-  settings: { routes: [SETTINGS_TAB] },
-  topics: { routes: [SETTINGS_TAB, { name: "Topics" }] },
-};
-
 export function MainNavigator() {
   const { colors, dark } = useTheme();
-  const [landingScreen, setLandingScreen] = useAtom(landingScreenAtom);
-  // initialState is read once, and the request must not apply to a later mount.
-  useEffect(() => setLandingScreen("alarms"), [setLandingScreen]);
+  const initialState = useInitialState();
   const toastDismissalProps = useToastDismissal();
   const theme = {
     ...DefaultTheme,
@@ -93,7 +77,7 @@ export function MainNavigator() {
   };
   return (
     <Navigation
-      initialState={INITIAL_STATES[landingScreen]}
+      initialState={initialState}
       theme={theme}
       {...toastDismissalProps}
     />

@@ -1,7 +1,8 @@
 import { nanoid } from "nanoid/non-secure";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
-import { alarmListAtom } from "../../../atoms/alarms";
+import { alarmListAtom, sessionAtom } from "../../../atoms/alarms";
+import { unsavedDraftAtom } from "../../../atoms/navigation";
 import { activeTopicIdsAtom } from "../../../atoms/topics";
 import { useAppContext } from "../../../core/appContext";
 import { showSaveError } from "../../../core/showSaveError";
@@ -38,9 +39,22 @@ export function useAlarmEditor(alarmId: string | undefined) {
       initialDraft: alarm ?? { ...NEW_ALARM_FIELDS, topicId },
     };
   });
-  const [draft, setDraft] = useState<AlarmDraft>(initialDraft);
+  const [draft, setDraft] = useState<AlarmDraft>(
+    store.get(unsavedDraftAtom)?.draft ?? initialDraft,
+  );
   const [conflict, setConflict] = useState<SaveConflict | null>(null);
   const [isSaving, setSaving] = useState(false);
+  const hasChanges = JSON.stringify(draft) !== JSON.stringify(initialDraft);
+
+  // A session unmounts the editor without asking, so only then does the draft outlive it.
+  useEffect(() => {
+    store.set(unsavedDraftAtom, hasChanges ? { alarmId, draft } : null);
+    return () => {
+      if (store.get(sessionAtom) === null) {
+        store.set(unsavedDraftAtom, null);
+      }
+    };
+  }, [store, alarmId, draft, hasChanges]);
 
   /** Resolves with whether the draft was stored. */
   const saveDraft = async () => {
@@ -67,7 +81,7 @@ export function useAlarmEditor(alarmId: string | undefined) {
   return {
     storedAlarm,
     draft,
-    hasChanges: JSON.stringify(draft) !== JSON.stringify(initialDraft),
+    hasChanges,
     updateDraft: (fields: Partial<AlarmDraft>) =>
       setDraft((current) => ({ ...current, ...fields })),
     isSaving,
