@@ -27,3 +27,15 @@ test("acceptance check 8: three first-ring days show a streak of 3 and are marke
     "14",
   ]);
 });
+
+test("a day is a 48 dp target in a 360 dp window", async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openPreview(page, {
+    user: { isPro: true, solvedDays: [{ date: "2027-01-10" }] },
+  });
+
+  await page.getByRole("tab", { name: "Progress" }).tap();
+
+  const day = page.getByRole("button", { name: /First ring$/ });
+  expect(await day.boundingBox()).toMatchObject({ width: 48, height: 48 });
+});

@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
   title: { flex: 1 },
   sampleLabel: { flexDirection: "row", justifyContent: "center" },
-  sample: { gap: SPACE.md, opacity: 0.5, pointerEvents: "none" },
+  sample: { opacity: 0.5, pointerEvents: "none" },
 });

@@ -1,14 +1,17 @@
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ListGroup } from "../../../components/ListGroup";
 import { SurfaceCard } from "../../../components/SurfaceCard";
-import { NARROW_WINDOW_WIDTH, SPACE } from "../../../theme/tokens";
+import { NARROW_WINDOW_WIDTH, SIZE, SPACE } from "../../../theme/tokens";
 import { getMonth } from "../services/calendarDates";
 import type { ProgressOverview } from "../services/loadProgress";
 import { MonthGrid } from "./MonthGrid";
 import { MonthPicker } from "./MonthPicker";
 import { StreakStatistics } from "./StreakStatistics";
 import { TopicProgressRow } from "./TopicProgressRow";
+
+/** Seven touch targets between the usual screen margins. */
+const MIN_WIDTH_FOR_MARGINS = 7 * SIZE.touchTarget + 2 * SPACE.lg;
 
 interface ProgressCardsProps {
   overview: ProgressOverview;
@@ -23,11 +26,11 @@ export function ProgressCards({
   onMonthChange,
   onDayPress,
 }: ProgressCardsProps) {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { width } = useWindowDimensions();
   return (
-    <>
+    <View style={[styles.cards, width < MIN_WIDTH_FOR_MARGINS && styles.wide]}>
       <StreakStatistics streaks={streaks} />
-      <SurfaceCard style={isNarrow && styles.fullWidth}>
+      <SurfaceCard style={width < NARROW_WINDOW_WIDTH && styles.fullWidth}>
         <MonthPicker
           month={month}
           firstMonth={getMonth(firstRecordDate ?? today)}
@@ -46,11 +49,14 @@ export function ProgressCards({
           <TopicProgressRow key={topic.topicId} {...topic} />
         ))}
       </ListGroup>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Gives each day the widest target that the window allows.
-  fullWidth: { marginHorizontal: -SPACE.lg },
+  cards: { gap: SPACE.md },
+  // Makes each day 48 dp wide in a 360 dp window.
+  wide: { marginHorizontal: -SPACE.xs },
+  // Gives each day the widest target that a narrower window allows.
+  fullWidth: { marginHorizontal: -SPACE.md, borderRadius: 0 },
 });
