@@ -12,6 +12,7 @@ import {
   getAudibleNames,
   getAudibleSources,
 } from "./simulatedPhone";
+import { playSleepSoundUntilAlarm } from "./sleepSound";
 
 describe.each(PROFILES)("%s", (profile) => {
   test("an alarm that is due before another's return replaces it, and one solve ends the ring", async () => {
@@ -190,4 +191,25 @@ describe.each(PROFILES)("%s", (profile) => {
 
     expect(phone.os.isSessionWindowEnabled).toBe(false);
   });
+});
+
+test("the power key that leaves a challenge on Android does not silence the alarm that waited for it", async () => {
+  const { phone, app } = await installApp("android", {
+    alarms: [{}, { minute: 1, sound: "marimba" }],
+  });
+  await expectFirstSoundAt(phone, "07:00");
+  await app.openChallenge();
+  await advanceTo(phone, "07:01:20");
+
+  await phone.lockScreen();
+
+  expect(getAudibleNames(phone)).toEqual(["marimba"]);
+});
+
+test("before iOS 26, a ring that follows a sleep sound shows a notification", async () => {
+  const { phone } = await playSleepSoundUntilAlarm("iosNotifications");
+
+  await advanceTo(phone, "07:00:45");
+
+  expect(phone.os.getNotificationTitles()).toEqual(["Alarm"]);
 });

@@ -13,6 +13,7 @@ export class FakeDevice implements Device {
   };
   isForeground = false;
   isSessionWindowEnabled = false;
+  isNavigationBarDark = true;
   isRingActive = false;
   isVibrating = false;
   singleVibrationCount = 0;
@@ -37,6 +38,10 @@ export class FakeDevice implements Device {
 
   setSessionWindowEnabled(isEnabled: boolean): void {
     this.isSessionWindowEnabled = isEnabled;
+  }
+
+  setNavigationBarDark(isDark: boolean): void {
+    this.isNavigationBarDark = isDark;
   }
 
   setRingActive(isActive: boolean): void {

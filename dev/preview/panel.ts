@@ -50,9 +50,12 @@ const CONTROL_GROUPS: Record<string, Record<string, Control>> = {
   },
 };
 
-function setOnline(phone: FakePhone, isOnline: boolean): void {
+async function setOnline(phone: FakePhone, isOnline: boolean): Promise<void> {
   phone.isOnline = isOnline;
   phone.billing.isStoreAvailable = isOnline;
+  if (isOnline) {
+    await phone.device.emit("networkReconnected");
+  }
 }
 
 async function setPermission(

@@ -1,11 +1,13 @@
 import { useAtomValue } from "jotai";
-import { type ComponentProps, type ReactNode, useMemo } from "react";
+import { type ComponentProps, type ReactNode, useEffect, useMemo } from "react";
 import { StatusBar, useColorScheme } from "react-native";
 import { PaperProvider, ThemeProvider } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { hasOpenSessionAtom } from "../atoms/alarms";
 import { userSettingsAtom } from "../atoms/settings";
 import { AppIcon, type IconName } from "../components/AppIcon";
+import { useAppContext } from "../core/appContext";
 import { DARK_THEME, LIGHT_THEME } from "../theme/paperThemes";
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
@@ -30,6 +32,7 @@ export function AppThemeProvider({ children }: AppThemeProviderProps) {
     }),
     [isDark, isMotionReduced],
   );
+  useNavigationBarTheme(isDark);
 
   return (
     <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
@@ -37,5 +40,15 @@ export function AppThemeProvider({ children }: AppThemeProviderProps) {
       {/* PaperProvider resets animation.scale to 1 in any theme that it is given. */}
       <ThemeProvider theme={paperTheme}>{children}</ThemeProvider>
     </PaperProvider>
+  );
+}
+
+/** The screens of an open session are dark in either theme. */
+function useNavigationBarTheme(isThemeDark: boolean): void {
+  const { device } = useAppContext();
+  const hasOpenSession = useAtomValue(hasOpenSessionAtom);
+  useEffect(
+    () => device.setNavigationBarDark(isThemeDark || hasOpenSession),
+    [device, isThemeDark, hasOpenSession],
   );
 }

@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 
 import type { Alarm } from "../models/alarm";
-import type { AlarmSession } from "../models/session";
+import { type AlarmSession, isSessionOpen } from "../models/session";
 
 // Only the alarm engine writes the atoms of this module.
 
@@ -14,5 +14,9 @@ export const alarmListAtom = atom<Alarm[]>([]);
 
 /** The open session, or the solved one until its Solved screen closes. */
 export const sessionAtom = atom<AlarmSession | null>(null);
+
+export const hasOpenSessionAtom = atom((get) =>
+  isSessionOpen(get(sessionAtom)),
+);
 
 export const testAlarmTimeAtom = atom<number | null>(null);

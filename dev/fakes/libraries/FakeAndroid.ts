@@ -176,6 +176,7 @@ export class FakeAndroid implements FakeOs {
         // The activity resumes later, on the main thread.
         clock.startTimer(0, () => this.updateActivity());
       },
+      setNavigationBarDark: () => {},
       setAlarmVibrationEnabled: (isEnabled) => (this.isVibrating = isEnabled),
       setSilenceKeysEnabled: (isEnabled) =>
         (this.areSilenceKeysEnabled = isEnabled),

@@ -6,6 +6,12 @@ export class FakeServices {
   readonly crashReports: Error[] = [];
   isConnected: boolean | null = false;
   isFirebaseConfigured = true;
+  private notifyConnectionChange = () => {};
+
+  setConnected(isConnected: boolean): void {
+    this.isConnected = isConnected;
+    this.notifyConnectionChange();
+  }
 
   createLibraries(process: AppProcess): Record<string, object> {
     return {
@@ -18,6 +24,12 @@ export class FakeServices {
       "@react-native-community/netinfo": {
         configure: () => {},
         fetch: async () => ({ isConnected: this.isConnected }),
+        // As in the library, a new listener receives the current state.
+        addEventListener: (listener: (state: object) => void) => {
+          this.notifyConnectionChange = () =>
+            listener({ isConnected: this.isConnected });
+          this.notifyConnectionChange();
+        },
       },
       "@react-native-firebase/app": {
         getApps: () => (this.isFirebaseConfigured ? [{}] : []),

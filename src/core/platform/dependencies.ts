@@ -115,6 +115,7 @@ export type SystemEvent =
   | "ringSilenced"
   /** A reboot, an app update, or a change of the clock or the time zone. */
   | "systemChanged"
+  | "networkReconnected"
   | "sleepStopPressed";
 
 export interface DeviceLocale {
@@ -133,6 +134,8 @@ export interface Device {
   getLocale(): DeviceLocale;
   /** While enabled, the app shows over the lock screen and the screen stays on. */
   setSessionWindowEnabled(isEnabled: boolean): void;
+  /** Android's bar with the back and home buttons. */
+  setNavigationBarDark(isDark: boolean): void;
   /** While true, volume and power keys emit "ringSilenced". */
   setRingActive(isActive: boolean): void;
   setRingVibrationEnabled(isEnabled: boolean): void;

@@ -8,7 +8,7 @@ import { audioPlayer } from "./audioPlayer";
 import { createCrashReporter } from "./crashReporter";
 import { fileStore } from "./fileStore";
 import { createIosAdapters } from "./ios/createIosAdapters";
-import { networkMonitor } from "./networkMonitor";
+import { forwardReconnections, networkMonitor } from "./networkMonitor";
 import androidModule from "./specs/NativeAlarmSupportAndroid";
 import iosModule from "./specs/NativeAlarmSupportIOS";
 import { createSqlDriver } from "./sqlDriver";
@@ -17,6 +17,7 @@ import { unavailableBilling } from "./unavailableBilling";
 
 function createOsAdapters(crashReporter: CrashReporter) {
   const events = createSystemEvents(crashReporter);
+  forwardReconnections(events.emit);
   if (androidModule) {
     return createAndroidAdapters(androidModule, events);
   }

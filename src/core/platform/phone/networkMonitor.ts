@@ -1,6 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 
 import type { NetworkMonitor } from "../dependencies";
+import type { SystemEvents } from "./systemEvents";
 
 // The default reachability probe sends requests to a third-party host.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -11,3 +12,13 @@ export const networkMonitor: NetworkMonitor = {
     return state.isConnected !== false;
   },
 };
+
+export function forwardReconnections(emit: SystemEvents["emit"]): void {
+  let wasOffline = false;
+  NetInfo.addEventListener(({ isConnected }) => {
+    if (wasOffline && isConnected) {
+      void emit("networkReconnected");
+    }
+    wasOffline = !isConnected;
+  });
+}

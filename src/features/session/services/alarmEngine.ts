@@ -1,7 +1,10 @@
+import { atom } from "jotai";
+
 import { sessionAtom } from "../../../atoms/alarms";
 import { limitsAtom } from "../../../atoms/subscription";
 import type { AppContext } from "../../../core/appContext";
 import type { SystemEvent } from "../../../core/platform/dependencies";
+import { SECOND_MS } from "../../../core/time/durations";
 import { refreshEntitlement } from "../../subscription/services/entitlement";
 import { reconcileAlarms } from "./reconcileAlarms";
 import { isSessionInProgress } from "./reduceSession";
@@ -11,6 +14,12 @@ import {
   closeSolvedSession,
   dispatchSessionEvent,
 } from "./sessionActions";
+
+/** Android reports one press of the power key twice, at most this far apart. */
+const POWER_KEY_WINDOW_MS = 2 * SECOND_MS;
+
+/** When the user last silenced a session by leaving the app. */
+const leftAtMsAtom = atom(-Infinity);
 
 /** Connects the alarm loop to the OS's events, and runs it for the launch. */
 export async function startAlarmEngine(context: AppContext): Promise<void> {
@@ -47,9 +56,9 @@ async function handleSystemEvent(
     case "enteredBackground":
       return handleBackground(context);
     case "ringSilenced":
-      // On iOS the dismissed ring may belong to a session that does not exist yet.
-      await reconcileAlarms(context);
-      return dispatchSessionEvent(context, { type: "silenced" });
+      return handleSilence(context);
+    case "networkReconnected":
+      return checkEntitlement(context);
     case "sleepStopPressed":
       return;
   }
@@ -63,9 +72,20 @@ async function handleBackground(context: AppContext): Promise<void> {
       hasUserTouchedRing(context);
     if (hasUserLeft) {
       applySessionEvent(context, { type: "silenced" });
+      context.store.set(leftAtMsAtom, context.clock.getNowMs());
     }
   });
   await closeSolvedSession(context);
+}
+
+async function handleSilence(context: AppContext): Promise<void> {
+  // On iOS the dismissed ring may belong to a session that does not exist yet.
+  await reconcileAlarms(context);
+  // Leaving can start a deferred alarm, which the same key press must not silence.
+  const elapsedMs = context.clock.getNowMs() - context.store.get(leftAtMsAtom);
+  if (Math.abs(elapsedMs) > POWER_KEY_WINDOW_MS) {
+    await dispatchSessionEvent(context, { type: "silenced" });
+  }
 }
 
 /** Runs outside the engine's lock, so that a slow store never delays a ring. */

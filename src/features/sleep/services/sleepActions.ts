@@ -1,13 +1,12 @@
 import * as d from "decoders";
 
-import { sessionAtom } from "../../../atoms/alarms";
+import { hasOpenSessionAtom } from "../../../atoms/alarms";
 import { isSleepActiveAtom, sleepSelectionAtom } from "../../../atoms/sleep";
 import { limitsAtom, paywallRequestAtom } from "../../../atoms/subscription";
 import type { AppContext } from "../../../core/appContext";
 import { runReported } from "../../../core/runReported";
 import { showSaveError } from "../../../core/showSaveError";
 import { readStoredValue, writeStoredValue } from "../../../core/storedValue";
-import { isSessionOpen } from "../../../models/session";
 import {
   SLEEP_MODES,
   SLEEP_SOUND_IDS,
@@ -41,7 +40,7 @@ export function startSleep(context: AppContext): Promise<void> {
   const { store } = context;
   return runWithPro(context, async () => {
     // A purchase can complete while an alarm rings.
-    if (!isSessionOpen(store.get(sessionAtom))) {
+    if (!store.get(hasOpenSessionAtom)) {
       await playSound(context, store.get(sleepSelectionAtom).soundId);
     }
   });

@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 
-import { sessionAtom, storageStatusAtom } from "../../../atoms/alarms";
+import { hasOpenSessionAtom, storageStatusAtom } from "../../../atoms/alarms";
 import { activeDifficultyAtom } from "../../../atoms/settings";
 import {
   catalogAtom,
@@ -15,7 +15,6 @@ import {
   selectStoredTopics,
 } from "../../../core/database/packTables";
 import { runReported } from "../../../core/runReported";
-import { isSessionOpen } from "../../../models/session";
 import { reconcileAlarms } from "../../session/services/reconcileAlarms";
 import { loadCachedCatalogs, refreshCatalog } from "./topicCatalog";
 import { downloadTopic, isTopicStored } from "./topicDownloads";
@@ -25,9 +24,8 @@ import { isPackCurrent } from "./topicStatus";
 const PREFETCH_THRESHOLD = 7;
 
 const isLoadedAtom = atom(false);
-const hasOpenSessionAtom = atom((get) => isSessionOpen(get(sessionAtom)));
 
-/** Runs syncTopics at launch, on foreground, after a session and after a language change. */
+/** Runs syncTopics at launch, on foreground and reconnection, and after a session or a language change. */
 export async function startTopicService(context: AppContext): Promise<void> {
   const { clock, device, store } = context;
   // The reconciliation starts a session that is due, and commits a solved one.
@@ -37,7 +35,7 @@ export async function startTopicService(context: AppContext): Promise<void> {
   };
 
   device.subscribe(async (event) => {
-    if (event === "enteredForeground") {
+    if (event === "enteredForeground" || event === "networkReconnected") {
       await syncAfterAlarms();
     }
   });

@@ -12,6 +12,7 @@ export function createDevice(native: Spec, events: SystemEvents): Device {
     getLocale: () => getDeviceLocale(native.getFirstWeekday()),
     setSessionWindowEnabled: (isEnabled) =>
       native.setSessionWindowEnabled(isEnabled),
+    setNavigationBarDark: (isDark) => native.setNavigationBarDark(isDark),
     setRingActive: (isActive) => native.setSilenceKeysEnabled(isActive),
     setRingVibrationEnabled: (isEnabled) =>
       native.setAlarmVibrationEnabled(isEnabled),

@@ -15,6 +15,8 @@ export function createDevice(native: Spec, events: SystemEvents): Device {
     getLocale: () => getDeviceLocale(native.getFirstWeekday()),
     setSessionWindowEnabled: (isEnabled) =>
       native.setIdleTimerDisabled(isEnabled),
+    // The home indicator adapts to the content behind it.
+    setNavigationBarDark() {},
     // iOS does not report the volume and power keys to apps.
     setRingActive() {},
     setRingVibrationEnabled(isEnabled) {

@@ -12,7 +12,7 @@ export function registerRingCategory(): Promise<void> {
 
 export function buildRingNotification(
   text: NotificationText,
-  sound: RingSound,
+  sound: RingSound | null,
   options: { isAudibleInForeground: boolean },
 ): Notification {
   return {
@@ -21,7 +21,7 @@ export function buildRingNotification(
     ios: {
       categoryId: RING_CATEGORY_ID,
       interruptionLevel: "timeSensitive",
-      sound: `${sound}.wav`,
+      ...(sound && { sound: `${sound}.wav` }),
       foregroundPresentationOptions: {
         sound: options.isAudibleInForeground,
         alert: false,

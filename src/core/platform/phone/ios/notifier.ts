@@ -5,6 +5,7 @@ import { RING_DATA } from "../notifeeEvents";
 import type { Spec } from "../specs/NativeAlarmSupportIOS";
 import { buildRingNotification } from "./notifications";
 
+const SILENT_RING_ID = "silentRing";
 const FALLBACK_RING_ID = "fallbackRing";
 
 /** iOS plays a notification's sound once, for at most this long. */
@@ -23,15 +24,21 @@ export function createNotifier(native: Spec, crashReporter: CrashReporter): Noti
     return notifee.displayNotification(notification);
   }
 
-  function hideRing() {
+  async function hideRing() {
     clearTimeout(repeatTimerId);
-    return notifee.cancelDisplayedNotification(FALLBACK_RING_ID);
+    await notifee.cancelDisplayedNotification(FALLBACK_RING_ID);
+    await notifee.cancelDisplayedNotification(SILENT_RING_ID);
   }
 
   return {
     async showRing(text, fallbackSound) {
       await hideRing();
-      if (!fallbackSound) {
+      const notification = {
+        ...buildRingNotification(text, fallbackSound, { isAudibleInForeground: true }),
+        data: RING_DATA,
+      };
+      if (fallbackSound === null) {
+        await notifee.displayNotification({ ...notification, id: SILENT_RING_ID });
         return;
       }
       const alarms = await native.getAlarms();
@@ -39,11 +46,7 @@ export function createNotifier(native: Spec, crashReporter: CrashReporter): Noti
       if (alarms.some((alarm) => alarm.isAlerting)) {
         throw new Error("An AlarmKit alarm is already ringing.");
       }
-      await repeatNotification({
-        ...buildRingNotification(text, fallbackSound, { isAudibleInForeground: true }),
-        id: FALLBACK_RING_ID,
-        data: RING_DATA,
-      });
+      await repeatNotification({ ...notification, id: FALLBACK_RING_ID });
     },
     hideRing,
     async showSleep() {},

@@ -19,6 +19,7 @@ export interface Spec extends TurboModule {
   readonly onTimerFired: CodegenTypes.EventEmitter<number>;
 
   setSessionWindowEnabled(isEnabled: boolean): void;
+  setNavigationBarDark(isDark: boolean): void;
   setAlarmVibrationEnabled(isEnabled: boolean): void;
   setSilenceKeysEnabled(isEnabled: boolean): void;
   readonly onSilenceKeyPressed: CodegenTypes.EventEmitter<void>;
