@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 
 import { toastAtom } from "../atoms/toast";
-import { DISPLAY_FONT_SCALE_LIMIT, SPACE } from "../theme/tokens";
+import { DISPLAY_FONT_SCALE_LIMIT, SIZE, SPACE } from "../theme/tokens";
 import { useAnnouncement } from "./useAnnouncement";
 
 /** Shows toastAtom in the layout flow of its parent. */
@@ -22,6 +22,7 @@ export function ToastHost() {
       action={
         toast.action && {
           ...toast.action,
+          contentStyle: styles.action,
           maxFontSizeMultiplier: DISPLAY_FONT_SCALE_LIMIT,
         }
       }
@@ -42,5 +43,6 @@ const styles = StyleSheet.create({
     marginTop: 0,
     borderRadius: SPACE.lg,
   },
+  action: { minHeight: SIZE.touchTarget },
   wrapper: { position: "relative", paddingBottom: 0 },
 });

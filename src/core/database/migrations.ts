@@ -2,7 +2,7 @@ import type { SqlDriver } from "../platform/dependencies";
 
 /**
  * Entry N upgrades user_version N to N + 1. Append new entries and never edit a
- * released one. The SQL must run on SQLite 3.9, the version in Android 7.
+ * released one. The SQL must run on SQLite 3.19, the version in Android 8.1.
  */
 const MIGRATIONS: string[][] = [
   [

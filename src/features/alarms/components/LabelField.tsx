@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput as NativeTextInput } from "react-native";
-import { TextInput } from "react-native-paper";
+import { TextInput, useTheme } from "react-native-paper";
 
 import { ActionButton } from "../../../components/ActionButton";
 import { DialogModal } from "../../../components/DialogModal";
@@ -17,7 +17,7 @@ interface LabelFieldProps {
 /** Every keystroke reaches onChange, so no way of closing the dialog loses text. */
 export function LabelField({ label, onChange }: LabelFieldProps) {
   const { t } = useTranslation();
-
+  const { dark } = useTheme();
   const inputRef = useRef<NativeTextInput>(null);
   const [isOpen, setOpen] = useState(false);
   const closeDialog = () => setOpen(false);
@@ -44,6 +44,7 @@ export function LabelField({ label, onChange }: LabelFieldProps) {
             aria-label={title}
             placeholder={t("alarms.editor.labelPlaceholder")}
             maxLength={MAX_LABEL_LENGTH}
+            keyboardAppearance={dark ? "dark" : "light"}
             returnKeyType="done"
             value={label}
             onChangeText={onChange}

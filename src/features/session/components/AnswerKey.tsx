@@ -8,7 +8,7 @@ import { FONT, RADIUS, SIZE, SPACE } from "../../../theme/tokens";
 interface AnswerKeyProps {
   text: string;
   label?: string;
-  /** "placed" is a token in the answer, and "vacant" the gap that it leaves in the bank. */
+  /** "placed" is a token in the answer, and "vacant" the gap that it leaves among the available tokens. */
   state?: "available" | "placed" | "vacant";
   isCode?: boolean;
   onPress: () => void;

@@ -33,7 +33,7 @@ export function OrderQuestion({
 }: QuestionProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [bank] = useState(() =>
+  const [availableTokens] = useState(() =>
     shuffleIntoNewOrder(lesson.question.tokens).map((text, id) => ({
       id,
       text,
@@ -60,7 +60,7 @@ export function OrderQuestion({
       footer={
         <ActionButton
           label={t("session.challenge.check")}
-          isDisabled={placedTokens.length < bank.length}
+          isDisabled={placedTokens.length < availableTokens.length}
           onPress={submitOrder}
         />
       }
@@ -87,8 +87,8 @@ export function OrderQuestion({
         ))}
       </View>
       {feedback}
-      <View style={[styles.tokens, styles.bank]}>
-        {bank.map((token) => (
+      <View style={[styles.tokens, styles.availableTokens]}>
+        {availableTokens.map((token) => (
           <AnswerKey
             key={token.id}
             text={token.text}
@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   placedToken: { maxWidth: "100%" },
-  bank: { justifyContent: "center", marginTop: "auto" },
+  availableTokens: { justifyContent: "center", marginTop: "auto" },
 });

@@ -11,12 +11,15 @@ const LONG_PROMPT_LENGTH = 60;
 
 interface QuestionPromptProps {
   lesson: SessionLesson;
+  /** Read by a screen reader in place of the children. */
+  label?: string;
   /** The prompt, with its highlighted parts. */
   children: ReactNode;
 }
 
 export function QuestionPrompt({
   lesson: { topic, question },
+  label,
   children,
 }: QuestionPromptProps) {
   const { t } = useTranslation();
@@ -29,6 +32,7 @@ export function QuestionPrompt({
       <Overline>{t(`session.challenge.kind.${question.kind}`)}</Overline>
       <AppText
         role="heading"
+        aria-label={label}
         variant="headlineMedium"
         style={[isSmall && styles.small, isCode && styles.code]}
       >

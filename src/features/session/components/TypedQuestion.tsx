@@ -80,11 +80,15 @@ export function TypedQuestion({
   // The controls scroll with the prompt, since a small phone's keyboard leaves little room.
   return (
     <ScreenLayout header={!isHeaderHidden && header}>
-      <QuestionPrompt lesson={lesson}>
+      <QuestionPrompt
+        lesson={lesson}
+        label={question.prompt
+          .split(GAP_MARKER)
+          .join(isEmpty ? t("session.challenge.blank") : response)}
+      >
         {beforeGap}
         {afterGap !== undefined && (
           <Text
-            aria-label={response || t("session.challenge.blank")}
             style={[!isEmpty && styles.filledGap, { color: colors.primary }]}
           >
             {isEmpty ? GAP_MARKER : response}

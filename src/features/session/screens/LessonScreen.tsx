@@ -132,7 +132,7 @@ export function LessonScreen({ session, lesson }: SessionStepProps) {
         />
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={t("session.lesson.card", {
             number: cardIndex + 1,
             total: cards.length,

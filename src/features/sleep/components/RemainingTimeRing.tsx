@@ -46,7 +46,7 @@ export function RemainingTimeRing() {
     clock.getUtcOffsetMinutes,
   );
   const remainingMs = Math.max(endMs - nowMs, 0);
-  const countdown = formatCountdown(remainingMs);
+  const countdown = formatRemainingTime(remainingMs);
   const status = isStopped && isStarting ? "starting" : playback.state;
   const size = Math.min(
     Math.max(Math.round(height * 0.26), MIN_SIZE),
@@ -96,7 +96,7 @@ export function RemainingTimeRing() {
 }
 
 /** Returns m:ss, or h:mm:ss from one hour. */
-function formatCountdown(durationMs: number): string {
+function formatRemainingTime(durationMs: number): string {
   const totalSeconds = Math.ceil(durationMs / SECOND_MS);
   const hours = Math.floor(totalSeconds / 3600);
   const minutes = Math.floor(totalSeconds / 60) % 60;

@@ -29,7 +29,7 @@ const catalogSchema = d.object({
 type CatalogSound = d.DecoderType<typeof catalogSchema>["sounds"][number];
 
 /** The server's sounds, as last fetched. */
-const catalogAtom = atom<CatalogSound[]>([]);
+const soundCatalogAtom = atom<CatalogSound[]>([]);
 const preparationsAtom = atom(
   () => new Map<SleepSoundId, Promise<string | null>>(),
 );
@@ -60,7 +60,7 @@ async function findOrDownloadFile(
   soundId: SleepSoundId,
 ): Promise<string | null> {
   const storedPath = await findVerifiedFile(context, soundId);
-  const latest = findSound(context.store.get(catalogAtom), soundId);
+  const latest = findSound(context.store.get(soundCatalogAtom), soundId);
   if (
     storedPath &&
     (!latest || getSoundPath(soundId, latest.sha256) === storedPath)
@@ -107,7 +107,7 @@ async function fetchCatalog(context: AppContext): Promise<CatalogSound[]> {
   const { sounds } = await fetchJson(context, catalogSchema, (client, signal) =>
     client.GET("/sounds", { signal }),
   );
-  context.store.set(catalogAtom, sounds);
+  context.store.set(soundCatalogAtom, sounds);
   return sounds;
 }
 

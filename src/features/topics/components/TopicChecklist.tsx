@@ -40,7 +40,7 @@ export function TopicChecklist() {
   const countAlarms = ({ id }: Topic) =>
     alarms.filter(({ topicId }) => topicId === id).length;
 
-  const tickTopic = ({ id }: Topic) => {
+  const checkTopic = ({ id }: Topic) => {
     const add = () => addTopic(context, id).catch(reportSaveError);
     if (chosenIds.length < maxTopicCount) {
       add();
@@ -54,7 +54,7 @@ export function TopicChecklist() {
     removeTopic(context, id).catch(reportSaveError);
   };
 
-  const untickTopic = (topic: Topic) => {
+  const uncheckTopic = (topic: Topic) => {
     if (activeTopicIds.length === 1) {
       showToast({ text: t("topics.remove.lastTopic") });
     } else if (countAlarms(topic) > 0) {
@@ -75,9 +75,9 @@ export function TopicChecklist() {
         topic={topic}
         status={status}
         isChecked={isChosen}
-        onPress={() => (isActive ? untickTopic(topic) : tickTopic(topic))}
+        onPress={() => (isActive ? uncheckTopic(topic) : checkTopic(topic))}
         onDownload={() =>
-          isChosen ? downloadTopic(context, topic.id) : tickTopic(topic)
+          isChosen ? downloadTopic(context, topic.id) : checkTopic(topic)
         }
       />
     );
