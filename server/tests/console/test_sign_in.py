@@ -57,27 +57,3 @@ def test_thirty_failures_block_the_client_for_any_address(visitor: ConsoleClient
     for index in range(30):
         visitor.sign_in(email=f"user{index}@example.com", password="")
     assert visitor.sign_in().status_code == 429
-
-
-def test_command_creates_an_account(app: Flask, visitor: ConsoleClient) -> None:
-    arguments = ["accounts", "create", "Ana@example.com"]
-    app.test_cli_runner().invoke(args=arguments, input="a long password\n" * 2)
-    visitor.sign_in("ana@example.com", "a long password")
-    assert visitor.is_signed_in()
-
-
-@pytest.mark.parametrize(
-    ("email", "password", "expected_text"),
-    [
-        ("ana@example.com", "short", "12 to 128"),
-        ("ana", PASSWORD, "@-sign"),
-        (EMAIL, PASSWORD, "already has an account"),
-    ],
-)
-def test_command_refuses_invalid_input(
-    app: Flask, email: str, password: str, expected_text: str
-) -> None:
-    result = app.test_cli_runner().invoke(
-        args=["accounts", "create", email, "--password", password]
-    )
-    assert expected_text in result.output

@@ -123,10 +123,13 @@ class TestRepublishing:
         [topic] = editor.get("/topics?explainLang=en").get_json()["topics"]
         assert (topic["packVersion"], topic["itemCounts"]["easy"]) == (3, 1)
 
-    def test_history_names_the_source_and_the_editor(self, editor: ConsoleClient) -> None:
+    def test_history_names_the_source_version(self, editor: ConsoleClient) -> None:
         text = extract_text(editor.post(REPUBLISH_PATH, latest_version=2))
         assert "Republished version 1" in text
-        assert "editor@example.com" in text
+
+    def test_history_names_the_editor(self, editor: ConsoleClient) -> None:
+        text = extract_text(editor.post(REPUBLISH_PATH, latest_version=2))
+        assert "UTC · editor@example.com" in text
 
     def test_outdated_page_publishes_nothing(self, editor: ConsoleClient) -> None:
         editor.post(REPUBLISH_PATH, latest_version=1)

@@ -63,29 +63,23 @@ def test_order_needs_three_tokens_that_can_be_misordered(example: str) -> None:
 
 
 def test_order_is_omitted_when_its_prompt_would_contain_the_answer() -> None:
-    assert "order" not in generate_questions_by_kind(
-        build_easy_row(term="de vez en cuando", example="de vez en cuando")
-    )
+    row = build_easy_row(term="de vez en cuando", example="de vez en cuando")
+    assert "order" not in generate_questions_by_kind(row)
 
 
 def test_typed_accepts_the_term_and_its_variants() -> None:
-    assert generate_questions_by_kind(build_normal_row())["typed"].accepted_answers == (
-        "el café",
-        "café",
-    )
+    question = generate_questions_by_kind(build_normal_row())["typed"]
+    assert question.accepted_answers == ("el café", "café")
 
 
 def test_hard_typed_hint_is_the_precise_sense() -> None:
-    assert (
-        generate_questions_by_kind(build_hard_row())["typed"].hint == "To rise at or before dawn."
-    )
+    question = generate_questions_by_kind(build_hard_row())["typed"]
+    assert question.hint == "To rise at or before dawn."
 
 
 def test_typed_hint_is_omitted_when_it_contains_the_answer() -> None:
-    assert (
-        generate_questions_by_kind(build_hard_row(preciseSense="Madrugar is early."))["typed"].hint
-        is None
-    )
+    row = build_hard_row(preciseSense="Madrugar is early.")
+    assert generate_questions_by_kind(row)["typed"].hint is None
 
 
 def test_gap_replaces_the_term_as_the_sentence_spells_it() -> None:
@@ -94,10 +88,8 @@ def test_gap_replaces_the_term_as_the_sentence_spells_it() -> None:
 
 
 def test_gap_replaces_a_variant_when_the_term_is_absent() -> None:
-    question = generate_questions_by_kind(build_normal_row(exampleSentence="Quiero un café solo."))[
-        "gap"
-    ]
-    assert question.prompt == "Quiero un ____ solo."
+    row = build_normal_row(exampleSentence="Quiero un café solo.")
+    assert generate_questions_by_kind(row)["gap"].prompt == "Quiero un ____ solo."
 
 
 @pytest.mark.parametrize("sentence", ["Hay dos cafés aquí.", "El café es cafe bueno."])
@@ -106,10 +98,8 @@ def test_gap_needs_exactly_one_whole_word_occurrence(sentence: str) -> None:
 
 
 def test_gap_hint_is_the_meaning_when_the_translation_contains_the_answer() -> None:
-    question = generate_questions_by_kind(build_normal_row(exampleTranslation="The cafe is hot."))[
-        "gap"
-    ]
-    assert question.hint == "the coffee"
+    row = build_normal_row(exampleTranslation="The cafe is hot.")
+    assert generate_questions_by_kind(row)["gap"].hint == "the coffee"
 
 
 def test_japanese_typed_accepts_romaji_and_native_text() -> None:
@@ -118,10 +108,8 @@ def test_japanese_typed_accepts_romaji_and_native_text() -> None:
 
 
 def test_japanese_gap_uses_the_romaji() -> None:
-    assert (
-        generate_questions_by_kind(JAPANESE_ROW, subject_lang="ja")["gap"].prompt
-        == "____ ni ikimasu"
-    )
+    question = generate_questions_by_kind(JAPANESE_ROW, subject_lang="ja")["gap"]
+    assert question.prompt == "____ ni ikimasu"
 
 
 def test_japanese_order_uses_the_romaji() -> None:

@@ -13,7 +13,7 @@ SOUND_ID = SoundId.WHITE_NOISE
 
 
 @pytest.fixture(autouse=True)
-def seeded_sound(app: Flask) -> Iterator[None]:
+def seed_initial_sound(app: Flask) -> Iterator[None]:
     with app.app_context():
         assert seed_sound(SOUND_ID)
         yield

@@ -4,9 +4,8 @@ from marshmallow import Schema, fields, validate
 
 from wakelore.enums import Difficulty, QuestionKind, SoundId, TopicField
 from wakelore.languages import LESSON_LANGUAGES
+from wakelore.models.base import MAX_POSTGRESQL_INTEGER
 from wakelore.publishing.lesson import MAX_SLUG_LENGTH, SLUG_PATTERN
-
-MAX_POSTGRESQL_INTEGER = 2**31 - 1
 
 
 class CamelCaseSchema(Schema):

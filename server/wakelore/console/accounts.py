@@ -11,6 +11,7 @@ from wakelore.accounts.tasks import send_password_link
 from wakelore.console.forms import EmailForm
 from wakelore.extensions import db
 from wakelore.models import Account
+from wakelore.models.base import MAX_POSTGRESQL_INTEGER
 
 blueprint = Blueprint("accounts", __name__, url_prefix="/team")
 
@@ -35,7 +36,7 @@ def list_accounts() -> ResponseReturnValue:
     return render_template("accounts/list.html", accounts=accounts, form=form)
 
 
-@blueprint.post("/<int(max=2147483647):account_id>/deactivate")
+@blueprint.post(f"/<int(max={MAX_POSTGRESQL_INTEGER}):account_id>/deactivate")
 def submit_deactivation(account_id: int) -> ResponseReturnValue:
     account = db.get_or_404(Account, account_id)
     if account.id == current_user.id:
@@ -46,7 +47,7 @@ def submit_deactivation(account_id: int) -> ResponseReturnValue:
     return redirect(url_for(".list_accounts"))
 
 
-@blueprint.post("/<int(max=2147483647):account_id>/reactivate")
+@blueprint.post(f"/<int(max={MAX_POSTGRESQL_INTEGER}):account_id>/reactivate")
 def submit_reactivation(account_id: int) -> ResponseReturnValue:
     account = db.get_or_404(Account, account_id)
     account.is_active = True

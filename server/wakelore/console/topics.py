@@ -62,7 +62,9 @@ def create_topic() -> ResponseReturnValue:
 @blueprint.route("/topics/<slug:topic_id>", methods=["GET", "POST"])
 def show_topic(topic_id: str) -> ResponseReturnValue:
     topic = db.get_or_404(Topic, topic_id)
-    languages = {code: item for code, item in LESSON_LANGUAGES.items() if code in topic.titles}
+    languages = {
+        code: language for code, language in LESSON_LANGUAGES.items() if code in topic.titles
+    }
     form = ImportForm()
     form.explain_lang.choices = [
         SelectChoice(code, language.name) for code, language in languages.items()

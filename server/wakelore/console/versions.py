@@ -10,6 +10,7 @@ from wakelore.console.pagination import select_page
 from wakelore.enums import Difficulty
 from wakelore.extensions import db
 from wakelore.models import LessonSet, Topic, TopicVersion
+from wakelore.models.base import MAX_POSTGRESQL_INTEGER
 from wakelore.publishing.csv_format import write_csv
 from wakelore.publishing.lesson import create_edition
 from wakelore.publishing.questions import generate_questions
@@ -19,7 +20,7 @@ from wakelore.publishing.versions import lock_topic, publish_version, read_lesso
 blueprint = Blueprint(
     "versions",
     __name__,
-    url_prefix="/topics/<slug:topic_id>/versions/<int(max=2147483647):version>",
+    url_prefix=f"/topics/<slug:topic_id>/versions/<int(max={MAX_POSTGRESQL_INTEGER}):version>",
 )
 
 
@@ -63,7 +64,10 @@ def republish_version(topic_id: str, version: int) -> ResponseReturnValue:
         flash(f"Version {topic.latest_version} was just published. Check it first.", "error")
     elif publish_version(
         topic,
-        {item.explain_lang: read_lessons(item) for item in old_version.lesson_sets},
+        {
+            lesson_set.explain_lang: read_lessons(lesson_set)
+            for lesson_set in old_version.lesson_sets
+        },
         description=f"Republished version {version}",
         published_by=current_user.email,
     ):

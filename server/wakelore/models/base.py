@@ -4,6 +4,9 @@ from enum import StrEnum
 from sqlalchemy import DateTime, Enum, MetaData, Text
 from sqlalchemy.orm import DeclarativeBase
 
+# PostgreSQL raises an error when a query casts a larger parameter to INTEGER.
+MAX_POSTGRESQL_INTEGER = 2**31 - 1
+
 
 def get_current_time() -> datetime:
     return datetime.now(UTC)
