@@ -1,8 +1,14 @@
-import { configure } from "@testing-library/react-native";
+import "@testing-library/react-native/dont-cleanup-after-each";
+
+import { cleanupAsync, configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+
+// The automatic cleanup yields to the event loop before it unmounts, so a
+// library's pending timer can update the tree outside act(). This one unmounts first.
+afterEach(cleanupAsync);
 
 jest.mock(
   "react-native-safe-area-context",
