@@ -4,6 +4,8 @@ import { FakePhone } from "../../dev/fakes/FakePhone";
 import { FixtureServer } from "../../dev/FixtureServer";
 import { seedUser, type UserSeed } from "../../dev/seedUser";
 import { sessionAtom } from "../../src/atoms/alarms";
+import { userSettingsAtom } from "../../src/atoms/settings";
+import { MINUTE_MS } from "../../src/core/time/durations";
 import {
   recordAnswer,
   startChallenge,
@@ -19,6 +21,8 @@ export interface PhoneOptions {
   /** Without one, the phone is offline. */
   apiBaseUrl?: string;
 }
+
+export type UserPhoneOptions = PhoneOptions & Partial<UserSeed>;
 
 const runningServers: FixtureServer[] = [];
 afterEach(() =>
@@ -50,11 +54,16 @@ export async function createPhone({
 }
 
 /** Returns a phone on which an onboarded user has the app open, with Spanish by default. */
-export async function createUserPhone(
-  options: PhoneOptions & Partial<UserSeed> = {},
-) {
+export async function createUserPhone(options: UserPhoneOptions = {}) {
   const phone = await createPhone(options);
   await seedUser(phone, { packs: [buildPack()], ...options });
+  return phone;
+}
+
+/** Returns a user's phone at 07:00, when the default one-time alarm rings. */
+export async function createRingingPhone(options: UserPhoneOptions = {}) {
+  const phone = await createUserPhone({ alarms: [{}], ...options });
+  await advanceTo(phone, "2027-01-11T07:00Z");
   return phone;
 }
 
@@ -74,12 +83,32 @@ export function getSession(phone: FakePhone) {
   return getContext(phone).store.get(sessionAtom);
 }
 
+export function getSettings(phone: FakePhone) {
+  return getContext(phone).store.get(userSettingsAtom);
+}
+
+export function getVolume(phone: FakePhone): number | undefined {
+  return phone.audioPlayer.playingSounds[0]?.volume;
+}
+
 export function getPlayingSources(phone: FakePhone) {
   return phone.audioPlayer.playingSounds.map(({ source }) => source);
 }
 
 export function advanceTo(phone: FakePhone, isoTime: string) {
   return phone.clock.advanceTo(Date.parse(isoTime));
+}
+
+/** Ends the subscription in the store, and makes the app check it. */
+export function lapsePro(phone: FakePhone) {
+  phone.billing.lapse();
+  return phone.device.emit("enteredForeground");
+}
+
+/** Silences the ring, and advances to the return of an alarm with returnMinutes 1. */
+export async function silenceUntilReturn(phone: FakePhone) {
+  await phone.pressVolumeKey();
+  await phone.clock.advanceBy(MINUTE_MS);
 }
 
 export async function answerQuestion(phone: FakePhone, isCorrect: boolean) {
