@@ -1,5 +1,6 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
+import { pressControl } from "../support/appScreens";
 import { EVERY_DAY } from "../support/builders";
 import {
   advanceTo,
@@ -27,7 +28,7 @@ test("an alarm rings although the database cannot be opened", async () => {
   expect(getPlayingSources(phone)).toHaveLength(1);
 });
 
-test("solving it cancels the returns and keeps tomorrow's trigger", async () => {
+test("a solve without the database cancels the returns and keeps tomorrow's trigger", async () => {
   const phone = await createPhoneWithUnreadableDatabase();
   await advanceTo(phone, "2027-01-11T07:00Z");
 
@@ -38,7 +39,7 @@ test("solving it cancels the returns and keeps tomorrow's trigger", async () => 
   );
 });
 
-test("the failure is reported", async () => {
+test("a database that cannot be opened is reported", async () => {
   const phone = await createPhoneWithUnreadableDatabase();
 
   await phone.openApp();
@@ -53,7 +54,7 @@ test("Retry opens the alarms once the database recovers", async () => {
   await renderApp(phone);
 
   phone.sqlDriver.failure = "none";
-  await userEvent.press(screen.getByRole("button", { name: "Retry" }));
+  await pressControl("Retry");
 
   expect(
     await screen.findByRole("heading", { name: "Alarms" }),

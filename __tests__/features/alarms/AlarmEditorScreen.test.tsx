@@ -1,29 +1,23 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { getPlayingSources } from "../../support/phone";
+import type { FakePhone } from "../../../dev/fakes/FakePhone";
 import {
-  getAlarms,
-  MAX_ALARMS,
-  pressButton,
+  emitForeground,
+  pressControl,
   renderAlarms,
-  TWO_PACKS,
-} from "./alarmPhone";
+} from "../../support/appScreens";
+import { getPlayingSources } from "../../support/phone";
+import { getAlarms, MAX_ALARMS, TWO_PACKS } from "./alarmPhone";
 
 async function openNewAlarm(options = {}) {
   const phone = await renderAlarms(options);
-  await pressButton(/^Add( alarm)?$/);
+  await pressControl(/^Add( alarm)?$/);
   return phone;
 }
 
 async function openStoredAlarm(alarm = {}, options = {}) {
   const phone = await renderAlarms({ alarms: [alarm], ...options });
-  await pressButton(/^7:00 AM/);
+  await pressControl(/^7:00 AM/);
   return phone;
 }
 
@@ -35,23 +29,19 @@ function adjustWheel(name: string, actionName: "increment" | "decrement") {
   );
 }
 
-async function selectOption(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("radio", { name }));
-}
-
 async function enterLabel(label: string) {
-  await pressButton(/^Label/);
+  await pressControl(/^Label/);
   fireEvent.changeText(screen.getByPlaceholderText(/^Work/), label);
-  await pressButton("Done");
+  await pressControl("Done");
 }
 
-function waitForList() {
+function findAddAlarmButton() {
   return screen.findByRole("button", { name: /^Add( alarm)?$/ });
 }
 
-async function saveAndGetAlarm(phone) {
-  await pressButton("Save");
-  await waitForList();
+async function saveAndGetAlarm(phone: FakePhone) {
+  await pressControl("Save");
+  await findAddAlarmButton();
   return getAlarms(phone)[0];
 }
 
@@ -59,12 +49,12 @@ describe("saving", () => {
   test("stores the edited fields", async () => {
     const phone = await openNewAlarm({ isPro: true, packs: TWO_PACKS });
     await adjustWheel("Hour", "increment");
-    await userEvent.press(screen.getByRole("checkbox", { name: "Friday" }));
+    await pressControl("Friday", "checkbox");
     await enterLabel("Gym");
-    await pressButton(/^Topic/);
-    await selectOption("Python");
-    await pressButton(/^Rings again after/);
-    await selectOption("5 minutes");
+    await pressControl(/^Topic/);
+    await pressControl("Python", "radio");
+    await pressControl(/^Rings again after/);
+    await pressControl("5 minutes", "radio");
 
     expect(await saveAndGetAlarm(phone)).toMatchObject({
       hour: 8,
@@ -88,7 +78,7 @@ describe("saving", () => {
     await enterLabel("Gym");
     phone.sqlDriver.failure = "writes";
 
-    await pressButton("Save");
+    await pressControl("Save");
 
     expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
     expect(screen.getByText("Gym")).toBeOnTheScreen();
@@ -101,32 +91,32 @@ describe("saving", () => {
     await openNewAlarm({ alarms });
     await enterLabel("Gym");
 
-    await pressButton("Save");
+    await pressControl("Save");
     await screen.findByText(message);
-    await pressButton("Keep editing");
+    await pressControl("Keep editing");
 
     expect(screen.getByText("Gym")).toBeOnTheScreen();
   });
 
   test("offers to turn on the disabled alarm that it duplicates", async () => {
     const phone = await openNewAlarm({ alarms: [{ enabled: false }] });
-    await pressButton("Save");
+    await pressControl("Save");
 
-    await pressButton("Turn it on");
-    await waitForList();
+    await pressControl("Turn it on");
+    await findAddAlarmButton();
 
     expect(getAlarms(phone)).toMatchObject([{ id: "alarm-0", enabled: true }]);
   });
 });
 
 describe("the time and the weekdays", () => {
-  async function setEuropeanLocale(phone) {
+  async function setEuropeanLocale(phone: FakePhone) {
     phone.device.locale = {
       languageCodes: ["en"],
       uses24HourClock: true,
       firstWeekday: 1,
     };
-    await act(() => phone.device.emit("enteredForeground"));
+    await emitForeground(phone);
   }
 
   test("the minutes wrap around within the hour", async () => {
@@ -148,11 +138,18 @@ describe("the time and the weekdays", () => {
 
   test("a 24-hour phone has no AM or PM wheel", async () => {
     const phone = await openNewAlarm();
-    await adjustWheel("AM or PM", "increment");
 
     await setEuropeanLocale(phone);
 
     expect(screen.getAllByRole("adjustable")).toHaveLength(2);
+  });
+
+  test("7 PM becomes hour 19 when the phone changes to 24 hours", async () => {
+    const phone = await openNewAlarm();
+    await adjustWheel("AM or PM", "increment");
+
+    await setEuropeanLocale(phone);
+
     expect(screen.getByLabelText("Hour")).toHaveAccessibilityValue({
       text: "19",
     });
@@ -170,33 +167,42 @@ describe("the time and the weekdays", () => {
 describe("the sound preview", () => {
   test("plays only the sound that was pressed last", async () => {
     const phone = await openNewAlarm();
-    await pressButton(/^Sound/);
+    await pressControl(/^Sound/);
 
-    await selectOption("Marimba");
-    await selectOption("Harbour bells");
+    await pressControl("Marimba", "radio");
+    await pressControl("Harbour bells", "radio");
 
     await waitFor(() =>
       expect(getPlayingSources(phone)).toEqual(["harbour_bells"]),
     );
   });
 
-  test("stops when the sheet closes, and the choice stays", async () => {
+  test("stops when the sheet closes", async () => {
     const phone = await openNewAlarm();
-    await pressButton(/^Sound/);
-    await selectOption("Marimba");
+    await pressControl(/^Sound/);
+    await pressControl("Marimba", "radio");
 
-    await pressButton("Done");
+    await pressControl("Done");
 
     expect(getPlayingSources(phone)).toEqual([]);
+  });
+
+  test("keeps the previewed sound selected when the sheet closes", async () => {
+    const phone = await openNewAlarm();
+    await pressControl(/^Sound/);
+    await pressControl("Marimba", "radio");
+
+    await pressControl("Done");
+
     expect((await saveAndGetAlarm(phone)).sound).toBe("marimba");
   });
 
   test("shows an error when the sound cannot play", async () => {
     const phone = await openNewAlarm();
     phone.audioPlayer.shouldFail = true;
-    await pressButton(/^Sound/);
+    await pressControl(/^Sound/);
 
-    await selectOption("Marimba");
+    await pressControl("Marimba", "radio");
 
     expect(await screen.findByText(/couldn’t be played/)).toBeOnTheScreen();
   });
@@ -222,51 +228,51 @@ describe("without Pro", () => {
 
   test("a purchase opens the locked field that was pressed", async () => {
     const phone = await openStoredAlarm();
-    await pressButton(/^Questions/);
+    await pressControl(/^Questions/);
 
-    await pressButton("Subscribe");
-    await selectOption("3 questions");
+    await pressControl("Subscribe");
+    await pressControl("3 questions", "radio");
 
     expect((await saveAndGetAlarm(phone)).questionCount).toBe(3);
   });
 
   test("a purchase selects the read-only topic that was pressed", async () => {
     const phone = await openStoredAlarm({}, { packs: TWO_PACKS });
-    await pressButton(/^Topic/);
-    await selectOption(/^Python/);
+    await pressControl(/^Topic/);
+    await pressControl(/^Python/, "radio");
 
-    await pressButton("Subscribe");
+    await pressControl("Subscribe");
 
     expect((await saveAndGetAlarm(phone)).topicId).toBe("python");
   });
 });
 
 describe("leaving", () => {
-  test("asks nothing when nothing changed", async () => {
+  test("needs no confirmation when nothing changed", async () => {
     await openStoredAlarm();
 
-    await pressButton("Close");
+    await pressControl("Close");
 
-    expect(await waitForList()).toBeOnTheScreen();
+    expect(await findAddAlarmButton()).toBeOnTheScreen();
   });
 
   test("Keep editing keeps the unsaved edits", async () => {
     await openStoredAlarm();
     await enterLabel("Gym");
-    await pressButton("Close");
+    await pressControl("Close");
 
-    await pressButton("Keep editing");
+    await pressControl("Keep editing");
 
     expect(screen.getByText("Gym")).toBeOnTheScreen();
   });
 
-  test("Discard leaves the stored alarm as it was", async () => {
+  test("Discard leaves the stored alarm unchanged", async () => {
     const phone = await openStoredAlarm({ label: "Work" });
     await enterLabel("Gym");
-    await pressButton("Close");
+    await pressControl("Close");
 
-    await pressButton("Discard");
-    await waitForList();
+    await pressControl("Discard");
+    await findAddAlarmButton();
 
     expect(getAlarms(phone)[0].label).toBe("Work");
   });
@@ -275,7 +281,7 @@ describe("leaving", () => {
     await openStoredAlarm();
     await enterLabel("Gym");
 
-    await pressButton("Delete alarm");
+    await pressControl("Delete alarm");
 
     expect(await screen.findByText("No alarms yet")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();

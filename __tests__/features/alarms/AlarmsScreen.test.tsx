@@ -1,18 +1,16 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import { MINUTE_MS } from "../../../src/core/time/durations";
+import {
+  advanceClock,
+  pressControl,
+  renderAlarms,
+} from "../../support/appScreens";
 import { EVERY_DAY } from "../../support/builders";
 import { advanceTo } from "../../support/phone";
-import { openTab, waitForTransition } from "../../support/renderApp";
-import {
-  getAlarms,
-  MAX_ALARMS,
-  pressButton,
-  renderAlarms,
-  TWO_PACKS,
-  WORKDAYS,
-} from "./alarmPhone";
+import { openTab } from "../../support/renderApp";
+import { getAlarms, MAX_ALARMS, TWO_PACKS, WORKDAYS } from "./alarmPhone";
 
 function getRowNames() {
   return screen
@@ -69,17 +67,17 @@ describe("the next-alarm banner", () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
-  test("says so when every alarm is off", async () => {
+  test("says that all alarms are off when none is enabled", async () => {
     await renderAlarms({ alarms: [{ enabled: false }] });
 
     expect(screen.getByText("All alarms are off")).toBeOnTheScreen();
   });
 
-  test("counts down with no row rendering again", async () => {
+  test("counts down without re-rendering a row", async () => {
     const phone = await renderAlarms({ alarms: MAX_ALARMS });
     const getRenderedRows = trackRowRenders();
 
-    await act(() => phone.clock.advanceBy(MINUTE_MS));
+    await advanceClock(phone, MINUTE_MS);
 
     expect(screen.getByText("in 1 h 59 min")).toBeOnTheScreen();
     expect(getRenderedRows()).toEqual([]);
@@ -123,7 +121,7 @@ describe("the rows", () => {
   test("confirm when an alarm that is switched on rings", async () => {
     await renderAlarms({ alarms: [{ enabled: false }] });
 
-    await userEvent.press(screen.getByRole("switch"));
+    await pressControl(/^7:00/, "switch");
 
     expect(await screen.findByText("Rings in 1 h")).toBeOnTheScreen();
     expect(screen.getByRole("switch")).toBeChecked();
@@ -133,17 +131,17 @@ describe("the rows", () => {
     const phone = await renderAlarms({ alarms: [{}] });
     phone.sqlDriver.failure = "writes";
 
-    await userEvent.press(screen.getByRole("switch"));
+    await pressControl(/^7:00/, "switch");
 
     expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
     expect(screen.getByRole("switch")).toBeChecked();
   });
 
-  test("render only the toggled one of 50 again", async () => {
+  test("re-render only the toggled row of 50", async () => {
     await renderAlarms({ alarms: MAX_ALARMS });
     const getRenderedRows = trackRowRenders();
 
-    await userEvent.press(screen.getByRole("switch", { name: /^8:00/ }));
+    await pressControl(/^8:00/, "switch");
     await screen.findByRole("switch", { checked: false });
 
     expect(getRenderedRows()).toEqual(["8:00"]);
@@ -153,8 +151,8 @@ describe("the rows", () => {
 describe("deleting from the menu", () => {
   async function deleteOnlyAlarm() {
     const phone = await renderAlarms({ alarms: [{ label: "Work" }] });
-    await pressButton(/^Options for 7:00 AM/);
-    await pressButton("Delete alarm");
+    await pressControl(/^Options for 7:00 AM/);
+    await pressControl("Delete alarm");
     await screen.findByText("No alarms yet");
     return phone;
   }
@@ -168,7 +166,7 @@ describe("deleting from the menu", () => {
   test("can be undone", async () => {
     await deleteOnlyAlarm();
 
-    await pressButton("Undo");
+    await pressControl("Undo");
 
     expect(await screen.findByText("Work · Once")).toBeOnTheScreen();
   });
@@ -178,7 +176,7 @@ describe("Skip next", () => {
   test("shows the skipped date and counts to the following ring", async () => {
     await renderAlarms({ alarms: [{ weekdays: WORKDAYS }] });
 
-    await pressButton("Skip next");
+    await pressControl("Skip next");
 
     expect(
       await screen.findByText("Skips Monday, 11 January"),
@@ -188,9 +186,9 @@ describe("Skip next", () => {
 
   test("is cancelled from the row", async () => {
     await renderAlarms({ alarms: [{ weekdays: WORKDAYS }] });
-    await pressButton("Skip next");
+    await pressControl("Skip next");
 
-    await pressButton("Don’t skip");
+    await pressControl("Don’t skip");
 
     expect(await screen.findByText("in 1 h")).toBeOnTheScreen();
     expect(screen.queryByText(/^Skips/)).toBeNull();
@@ -198,7 +196,7 @@ describe("Skip next", () => {
 
   test("is offered again once the skipped time has passed", async () => {
     const phone = await renderAlarms({ alarms: [{ weekdays: WORKDAYS }] });
-    await pressButton("Skip next");
+    await pressControl("Skip next");
     await screen.findByText(/^Skips/);
 
     await act(() => advanceTo(phone, "2027-01-11T07:01Z"));
@@ -209,9 +207,9 @@ describe("Skip next", () => {
 
   test("is in the menu of an alarm that is not the next one", async () => {
     await renderAlarms({ alarms: [{}, { hour: 9, weekdays: [3] }] });
-    await pressButton(/^Options for 9:00 AM/);
+    await pressControl(/^Options for 9:00 AM/);
 
-    await pressButton("Skip next");
+    await pressControl("Skip next");
 
     expect(await screen.findByText(/^Skips Wednesday/)).toBeOnTheScreen();
   });
@@ -219,9 +217,9 @@ describe("Skip next", () => {
   test("is not offered for a one-time alarm", async () => {
     await renderAlarms({ alarms: [{}] });
 
-    await pressButton(/^Options for/);
+    await pressControl(/^Options for/);
 
-    await screen.findByText("Delete alarm");
+    expect(await screen.findByText("Delete alarm")).toBeOnTheScreen();
     expect(screen.queryByText("Skip next")).toBeNull();
   });
 });
@@ -232,7 +230,7 @@ describe("the toast", () => {
     const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
     announce.mockClear();
 
-    await userEvent.press(screen.getByRole("switch"));
+    await pressControl(/^7:00/, "switch");
 
     await screen.findByText("Rings in 1 h");
     expect(announce.mock.calls).toEqual([["Rings in 1 h"]]);
@@ -240,7 +238,7 @@ describe("the toast", () => {
 
   test("is dismissed when another tab opens", async () => {
     await renderAlarms({ alarms: [{ weekdays: EVERY_DAY }] });
-    await pressButton("Skip next");
+    await pressControl("Skip next");
     await screen.findByText("Undo");
 
     await openTab("Settings");
@@ -252,8 +250,7 @@ describe("the toast", () => {
 test("an open sheet hides the list from screen readers", async () => {
   await renderAlarms({ alarms: [{}] });
 
-  await pressButton(/^Options for/);
-  await waitForTransition();
+  await pressControl(/^Options for/);
 
   expect(screen.queryByRole("switch")).toBeNull();
 });

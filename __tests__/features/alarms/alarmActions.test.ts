@@ -1,3 +1,4 @@
+import type { FakePhone } from "../../../dev/fakes/FakePhone";
 import { buildAlarmDraft } from "../../../dev/seedUser";
 import {
   deleteAlarm,
@@ -17,17 +18,18 @@ import {
   getSession,
   restartApp,
   solveSession,
+  type UserPhoneOptions,
 } from "../../support/phone";
 import { getAlarms, MAX_ALARMS, WORKDAYS } from "./alarmPhone";
 
 const ALARM_ID = "alarm-0";
 
-async function createAlarmPhone(options = {}) {
+async function createAlarmPhone(options: UserPhoneOptions = {}) {
   const phone = await createUserPhone(options);
   return { phone, context: getContext(phone) };
 }
 
-function getFirstTriggerTime({ triggerScheduler }) {
+function getFirstTriggerTime({ triggerScheduler }: FakePhone) {
   const [firstMs] = triggerScheduler.getPendingTimes();
   return firstMs && new Date(firstMs).toISOString().slice(0, 16);
 }
@@ -65,9 +67,9 @@ describe("saveAlarm", () => {
   test("stores nothing when a field is out of range", async () => {
     const { phone, context } = await createAlarmPhone();
 
-    const saving = saveAlarm(context, buildAlarmDraft({ hour: 24 }));
+    const savePromise = saveAlarm(context, buildAlarmDraft({ hour: 24 }));
 
-    await expect(saving).rejects.toThrow("hour");
+    await expect(savePromise).rejects.toThrow("hour");
     expect(getAlarms(phone)).toEqual([]);
   });
 
@@ -79,7 +81,7 @@ describe("saveAlarm", () => {
     );
   });
 
-  test("stores one of two identical alarms that are saved at once", async () => {
+  test("stores one of two identical alarms that are saved concurrently", async () => {
     const { phone, context } = await createAlarmPhone();
 
     await Promise.allSettled([
@@ -110,9 +112,13 @@ describe("saveAlarm", () => {
     const { phone, context } = await createAlarmPhone({ alarms: [{}] });
     phone.sqlDriver.failure = "writes";
 
-    const saving = saveAlarm(context, buildAlarmDraft({ hour: 9 }), ALARM_ID);
+    const savePromise = saveAlarm(
+      context,
+      buildAlarmDraft({ hour: 9 }),
+      ALARM_ID,
+    );
 
-    await expect(saving).rejects.toThrow();
+    await expect(savePromise).rejects.toThrow();
     expect(getAlarms(phone)).toMatchObject([{ hour: 7 }]);
     expect(getFirstTriggerTime(phone)).toBe("2027-01-11T07:00");
   });

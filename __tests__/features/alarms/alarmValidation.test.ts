@@ -50,7 +50,7 @@ describe("parseAlarmDraft", () => {
     expect(parseAlarmDraft(draft).label).toBe("Work");
   });
 
-  test("sorts the weekdays and removes repeats", () => {
+  test("sorts the weekdays and removes duplicates", () => {
     const draft = buildAlarmDraft({ weekdays: [5, 0, 5, 1] });
 
     expect(parseAlarmDraft(draft).weekdays).toEqual([0, 1, 5]);

@@ -1,9 +1,24 @@
 import { act, screen } from "@testing-library/react-native";
 
+import type { FakePhone } from "../../../dev/fakes/FakePhone";
+import type { RingCheck } from "../../../src/core/platform/permissions";
 import { SECOND_MS } from "../../../src/core/time/durations";
+import {
+  advanceClock,
+  pressControl,
+  renderAlarms,
+} from "../../support/appScreens";
 import { createUserPhone } from "../../support/phone";
 import { renderApp } from "../../support/renderApp";
-import { pressButton, renderAlarms, setRingCheck } from "./alarmPhone";
+
+/** Changes the check as the user would: in the system settings, outside the app. */
+function setRingCheck(phone: FakePhone, { id, status }: RingCheck) {
+  return act(async () => {
+    await phone.leaveApp();
+    phone.permissions.statuses[id] = status;
+    await phone.openApp();
+  });
+}
 
 async function renderWithCheck(id, status) {
   const phone = await renderAlarms({ alarms: [{}] });
@@ -21,7 +36,7 @@ describe("the banner on Alarms", () => {
   ])("explains a blocked %s check and opens its page", async (id, message) => {
     const phone = await renderWithCheck(id, "blocked");
 
-    await pressButton(message);
+    await pressControl(message);
 
     expect(phone.permissions.openedSettings).toEqual([id]);
   });
@@ -48,18 +63,18 @@ describe("the banner on Alarms", () => {
     const phone = await renderWithCheck("notifications", "blocked");
     phone.permissions.willGrant = true;
 
-    await pressButton("Open settings");
+    await pressControl("Open settings");
 
     expect(screen.queryByText("Your alarms can’t ring")).toBeNull();
     expect(phone.permissions.openedSettings).toEqual([]);
   });
 
-  test("says so when the system page cannot be opened", async () => {
+  test("shows an error when the system page cannot be opened", async () => {
     const phone = await renderWithCheck("doNotDisturb", "blocked");
     phone.permissions.openSystemSettings = () =>
       Promise.reject(new Error("No activity handles the intent"));
 
-    await pressButton("Open settings");
+    await pressControl("Open settings");
 
     expect(await screen.findByText(/couldn’t be opened/)).toBeOnTheScreen();
   });
@@ -76,7 +91,7 @@ describe("a warning", () => {
     expect(screen.queryByText(/^Your alarms/)).toBeNull();
   });
 
-  test("of Android's default battery optimization stays off Alarms", async () => {
+  test("of Android's default battery optimization is not shown on Alarms", async () => {
     await renderWithCheck("batteryOptimization", "warning");
 
     expect(screen.queryByText(/battery/)).toBeNull();
@@ -89,7 +104,7 @@ test.each([
 ])("the editor warns when %s is %s", async (id, status, message) => {
   await renderWithCheck(id, status);
 
-  await pressButton("Add alarm");
+  await pressControl("Add alarm");
 
   expect(screen.getByText("New alarm")).toBeOnTheScreen();
   expect(screen.getByText(message)).toBeOnTheScreen();
@@ -98,7 +113,7 @@ test.each([
 describe("Will it ring?", () => {
   async function openDiagnostics() {
     const phone = await renderWithCheck("silentMode", "warning");
-    await pressButton(/^Silent mode/);
+    await pressControl(/^Silent mode/);
     return phone;
   }
 
@@ -113,45 +128,63 @@ describe("Will it ring?", () => {
       "Check",
       ...Array(5).fill("OK"),
     ]);
+  });
+
+  test("says Not ready yet while a check is blocked", async () => {
+    const phone = await openDiagnostics();
+
+    await setRingCheck(phone, { id: "batteryOptimization", status: "blocked" });
+
     expect(screen.getByText("Not ready yet")).toBeOnTheScreen();
   });
 
   test("opens the system page of a passing check", async () => {
     const phone = await openDiagnostics();
 
-    await pressButton(/^Lock screen/);
+    await pressControl(/^Lock screen/);
 
     expect(phone.permissions.openedSettings).toEqual(["fullScreen"]);
   });
 
-  test("keeps the previous checks when a refresh fails", async () => {
-    const phone = await openDiagnostics();
-    phone.permissions.getRingChecks = () =>
-      Promise.reject(new Error("The native module failed"));
+  describe("after a failed refresh", () => {
+    async function failRefresh() {
+      const phone = await openDiagnostics();
+      phone.permissions.getRingChecks = () =>
+        Promise.reject(new Error("The native module failed"));
+      await setRingCheck(phone, { id: "silentMode", status: "ok" });
+      return phone;
+    }
 
-    await setRingCheck(phone, { id: "silentMode", status: "ok" });
+    test("keeps the previous checks", async () => {
+      await failRefresh();
 
-    expect(screen.getByText("It should ring")).toBeOnTheScreen();
-    expect(phone.reportedErrors).toContainEqual(
-      expect.objectContaining({ operation: "refresh ring checks" }),
-    );
+      expect(screen.getByText("It should ring")).toBeOnTheScreen();
+    });
+
+    test("reports the error", async () => {
+      const phone = await failRefresh();
+
+      expect(phone.reportedErrors).toContainEqual(
+        expect.objectContaining({ operation: "refresh ring checks" }),
+      );
+    });
   });
 
   test("counts down to the test alarm", async () => {
     const phone = await openDiagnostics();
-    await pressButton("Try an alarm now");
+    await pressControl("Try an alarm now");
     await screen.findByText("Rings in 10 s");
 
-    await act(() => phone.clock.advanceBy(SECOND_MS));
+    await advanceClock(phone, SECOND_MS);
 
     expect(screen.getByText("Rings in 9 s")).toBeOnTheScreen();
   });
 
   test("rings the test alarm after 10 s", async () => {
     const phone = await openDiagnostics();
-    await pressButton("Try an alarm now");
+    await pressControl("Try an alarm now");
 
-    await act(() => phone.clock.advanceBy(10 * SECOND_MS));
+    await advanceClock(phone, 10 * SECOND_MS);
 
     expect(screen.getByText("Start lesson")).toBeOnTheScreen();
   });

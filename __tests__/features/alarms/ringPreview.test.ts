@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { startRingPreview } from "../../../src/features/alarms/services/ringPreview";
 import {
   advanceTo,
@@ -5,10 +7,6 @@ import {
   getContext,
   getPlayingSources,
 } from "../../support/phone";
-
-function flushPromises() {
-  return new Promise((resolve) => setImmediate(resolve));
-}
 
 async function startPreview(seed = {}) {
   const phone = await createUserPhone(seed);
@@ -20,7 +18,7 @@ test("a preview that is stopped while it loads does not keep playing", async () 
   const { phone, stopPreview } = await startPreview();
 
   stopPreview();
-  await flushPromises();
+  await setImmediate();
 
   expect(getPlayingSources(phone)).toEqual([]);
 });
@@ -29,7 +27,7 @@ test("a preview stops when the app enters the background", async () => {
   const { phone } = await startPreview();
 
   await phone.leaveApp();
-  await flushPromises();
+  await setImmediate();
 
   expect(getPlayingSources(phone)).toEqual([]);
 });
