@@ -2,12 +2,12 @@ import { act, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 
 import { ringChecksAtom } from "../../../src/atoms/device";
-import { userSettingsAtom } from "../../../src/atoms/settings";
 import { pressControl } from "../../support/appScreens";
 import { buildPack } from "../../support/builders";
 import {
   createPhone,
   getContext,
+  getSettings,
   startFixtureServer,
 } from "../../support/phone";
 import { renderApp } from "../../support/renderApp";
@@ -65,7 +65,7 @@ test("stores the language, the topic with its pack and the level", async () => {
   await pressContinue();
   await pressContinue();
 
-  expect(getContext(phone).store.get(userSettingsAtom)).toMatchObject({
+  expect(getSettings(phone)).toMatchObject({
     explainLang: "fr",
     difficulty: "normal",
     hasCompletedOnboarding: true,
@@ -82,7 +82,7 @@ test("does not continue without a topic", async () => {
   expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
 });
 
-test("drops a topic that the new lesson language does not offer", async () => {
+test("deselects a topic that the new lesson language does not offer", async () => {
   await openOfflineApp();
   await pressContinue();
   await pressControl(/Spanish/, "radio");
@@ -103,7 +103,7 @@ test("keeps the selected topic when the user goes back", async () => {
   expect(screen.getByRole("radio", { name: /Spanish/ })).toBeChecked();
 });
 
-test("gives the title's space to the search while the keyboard is open", async () => {
+test("hides the title but not the search while the keyboard is open", async () => {
   await openOfflineApp();
   await pressContinue();
 
@@ -113,14 +113,14 @@ test("gives the title's space to the search while the keyboard is open", async (
   expect(screen.getByPlaceholderText("Search topics")).toBeVisible();
 });
 
-test("offers Retry and the starter lessons when the download fails", async () => {
+test("offers Retry and other lessons when the download fails", async () => {
   await openOfflineApp();
   await pressContinue();
 
   await pressControl(/Spanish/, "radio");
 
   expect(screen.getByRole("button", { name: "Retry: Spanish" })).toBeVisible();
-  expect(screen.getByText(/starter lessons until Spanish/)).toBeVisible();
+  expect(screen.getByText(/other lessons until Spanish/)).toBeVisible();
 });
 
 test("selects Hard after a purchase", async () => {
@@ -140,13 +140,24 @@ test("leads to Alarms after a denied permission", async () => {
   await completeSteps();
 
   expect(await screen.findByText("No alarms yet")).toBeOnTheScreen();
+});
+
+test("warns on Alarms that the denied permission blocks ringing", async () => {
+  const phone = await openOfflineApp();
+  phone.permissions.willGrant = false;
+
+  await completeSteps();
+
+  expect(
+    await screen.findByText("Notifications are off for Wakelore."),
+  ).toBeOnTheScreen();
   expect(getContext(phone).store.get(ringChecksAtom)).toContainEqual({
     id: "notifications",
     status: "blocked",
   });
 });
 
-test("stays on the last step and says so if the topic cannot be saved", async () => {
+test("stays on the last step and shows an error if the topic cannot be saved", async () => {
   const phone = await openOfflineApp();
   phone.sqlDriver.failure = "writes";
 

@@ -1,5 +1,4 @@
 import { buildAlarmDraft } from "../../../dev/seedUser";
-import { userSettingsAtom } from "../../../src/atoms/settings";
 import { getStarterContent } from "../../../src/core/starterContent";
 import { saveAlarm } from "../../../src/features/alarms/services/alarmActions";
 import { finishOnboarding } from "../../../src/features/onboarding/services/finishOnboarding";
@@ -7,6 +6,7 @@ import {
   advanceTo,
   createPhone,
   getSession,
+  getSettings,
   startFixtureServer,
 } from "../../support/phone";
 import { readStoredItems, SPANISH } from "../topics/topicPhone";
@@ -46,5 +46,5 @@ test("completes even if the permission request throws", async () => {
 
   await finishOnboarding(context, "spanish");
 
-  expect(context.store.get(userSettingsAtom).hasCompletedOnboarding).toBe(true);
+  expect(getSettings(phone).hasCompletedOnboarding).toBe(true);
 });

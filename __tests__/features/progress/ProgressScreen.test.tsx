@@ -3,11 +3,10 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../../src/core/time/durations";
 import {
   advanceClock,
-  emitForeground,
   pressControl,
   renderTab,
 } from "../../support/appScreens";
-import { solveSession } from "../../support/phone";
+import { lapsePro, solveSession } from "../../support/phone";
 import { openTab } from "../../support/renderApp";
 
 /** Monday and Tuesday are solved, and it is Tuesday 23:55. */
@@ -22,7 +21,9 @@ test("still shows Monday and Tuesday's streak on Wednesday at 00:05", async () =
 
   await advanceClock(phone, 10 * MINUTE_MS);
 
-  expect(screen.getByLabelText("Wednesday, 13 January, Today")).toBeTruthy();
+  expect(
+    screen.getByLabelText("Wednesday, 13 January, Today"),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText("Current streak: 2 days")).toBeOnTheScreen();
 });
 
@@ -74,22 +75,35 @@ test("shows the empty state before the first solve", async () => {
   expect(screen.getByText("Your first morning is ahead")).toBeOnTheScreen();
 });
 
-test("reloads on focus, and recovers from a failure with Retry", async () => {
-  const phone = await renderTab("Progress", PRO_USER);
-  await openTab("Settings");
-  phone.sqlDriver.failure = "all";
-  await openTab("Progress");
-  phone.sqlDriver.failure = "none";
+describe("when the reload on focus fails", () => {
+  async function failReload() {
+    const phone = await renderTab("Progress", PRO_USER);
+    await openTab("Settings");
+    phone.sqlDriver.failure = "all";
+    await openTab("Progress");
+    return phone;
+  }
 
-  await pressControl("Retry");
+  test("offers Retry", async () => {
+    await failReload();
 
-  expect(screen.getByLabelText("Current streak: 2 days")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
+  });
+
+  test("shows the streak after Retry", async () => {
+    const phone = await failReload();
+    phone.sqlDriver.failure = "none";
+
+    await pressControl("Retry");
+
+    expect(screen.getByLabelText("Current streak: 2 days")).toBeOnTheScreen();
+  });
 });
 
 describe("for a free user", () => {
   const FREE_USER = { ...PRO_USER, isPro: false };
 
-  test("shows a marked sample in place of the history", async () => {
+  test("shows a marked sample instead of the history", async () => {
     await renderTab("Progress", FREE_USER);
 
     expect(screen.getByText("Sample, not your data")).toBeOnTheScreen();
@@ -137,7 +151,7 @@ describe("a topic's learned items", () => {
     expect(listTerms()).toEqual(["spanish easy 1"]);
   });
 
-  test("say so when nothing matches", async () => {
+  test("show No matches when the query matches none", async () => {
     await openLearnedItems();
 
     enterQuery("zebra");
@@ -148,8 +162,7 @@ describe("a topic's learned items", () => {
   test("close when Pro lapses", async () => {
     const phone = await openLearnedItems();
 
-    phone.billing.lapse();
-    await emitForeground(phone);
+    await act(() => lapsePro(phone));
 
     expect(listTerms()).toEqual([]);
     expect(screen.getByText("Sample, not your data")).toBeOnTheScreen();

@@ -5,7 +5,6 @@ import {
   buildDayRecordStatement,
   buildRetirementStatements,
 } from "../../../src/core/database/progressTables";
-import { MINUTE_MS } from "../../../src/core/time/durations";
 import { addDays } from "../../../src/features/progress/services/calendarDates";
 import { loadProgress } from "../../../src/features/progress/services/loadProgress";
 import { loadStreaks } from "../../../src/features/progress/services/loadStreaks";
@@ -17,6 +16,7 @@ import {
   advanceTo,
   createUserPhone,
   getContext,
+  silenceUntilReturn,
   solveSession,
 } from "../../support/phone";
 
@@ -67,10 +67,8 @@ test("counts a date with a first-ring solve and a solve after two returns", asyn
   });
   await solveAt(phone, "2027-01-11T07:00:00Z");
   await advanceTo(phone, "2027-01-11T14:00:00Z");
-  for (let returnCount = 0; returnCount < 2; returnCount += 1) {
-    await phone.pressVolumeKey();
-    await phone.clock.advanceBy(MINUTE_MS);
-  }
+  await silenceUntilReturn(phone);
+  await silenceUntilReturn(phone);
   await solveSession(phone);
 
   const { dayStatuses, streaks } = await loadProgress(getContext(phone), TODAY);

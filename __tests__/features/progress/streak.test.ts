@@ -64,7 +64,7 @@ test.each([
   );
 });
 
-test("leaves records after today out of the current streak", () => {
+test("excludes records after today from the current streak", () => {
   const records = [...MONDAY_AND_TUESDAY, ...buildRecords(["2027-06-01"])];
 
   expect(getStreaks(records, "2027-01-12").current).toBe(2);

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
 import { getStarterContent } from "../../../src/core/starterContent";
 import { SECOND_MS } from "../../../src/core/time/durations";
@@ -7,33 +7,34 @@ import {
   startChallenge,
   startLesson,
 } from "../../../src/features/session/services/sessionActions";
+import { advanceClock, pressControl } from "../../support/appScreens";
 import { buildItem, buildQuestion, buildTopic } from "../../support/builders";
 import {
   advanceTo,
+  createRingingPhone,
   createUserPhone,
   getContext,
   getSession,
+  silenceUntilReturn,
   solveSession,
 } from "../../support/phone";
 import { renderApp } from "../../support/renderApp";
 
-const CHOICE = {
+const CHOICE_QUESTION = {
   kind: "choice",
   prompt: "What does perro mean?",
   answer: "dog",
   options: ["dog", "cat", "cow"],
 };
-const ORDER = {
+const ORDER_QUESTION = {
   kind: "order",
   prompt: "Rebuild it",
   tokens: "the cat sees the dog".split(" "),
 };
 
-async function ringItem(itemFields = {}, seed = {}) {
+function ringItem(itemFields = {}, seed = {}) {
   const packs = [{ topic: buildTopic(), items: [buildItem(itemFields)] }];
-  const phone = await createUserPhone({ packs, alarms: [{}], ...seed });
-  await advanceTo(phone, "2027-01-11T07:00Z");
-  return phone;
+  return createRingingPhone({ packs, ...seed });
 }
 
 async function renderLesson(itemFields, seed) {
@@ -51,10 +52,7 @@ async function renderChallenge(questionFields) {
   return phone;
 }
 
-const press = (name) =>
-  userEvent.press(screen.getAllByRole("button", { name })[0]);
-const findCardText = (text) =>
-  screen.getByText(text, { includeHiddenElements: true });
+afterEach(() => jest.restoreAllMocks());
 
 test("Ringing has only Start lesson, also after a test alarm", async () => {
   const phone = await createUserPhone({ alarms: [{}] });
@@ -93,11 +91,14 @@ test.each(["exampleSentence", "exampleTranslation", "preciseSense", "note"])(
   async (field) => {
     await renderLesson({ [field]: "Some text." });
 
-    expect(findCardText("Some text.")).toBeOnTheScreen();
+    expect(
+      screen.getByText("Some text.", { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   },
 );
 
 test("a lesson that fails to render is replaced by a starter lesson", async () => {
+  // React logs every error that a boundary catches.
   const consoleError = jest.spyOn(console, "error").mockImplementation();
 
   const phone = await renderLesson({ meaning: { isText: false } });
@@ -105,48 +106,55 @@ test("a lesson that fails to render is replaced by a starter lesson", async () =
   expect(getSession(phone).itemIds).toEqual([
     getStarterContent("en").pack.items[0].id,
   ]);
-  consoleError.mockRestore();
+  expect(consoleError).toHaveBeenCalledTimes(1);
 });
 
 describe("a choice question", () => {
   test("is solved by the correct option", async () => {
-    await renderChallenge(CHOICE);
+    await renderChallenge(CHOICE_QUESTION);
 
-    await press("dog");
+    await pressControl("dog");
 
     expect(await screen.findByText("Solved on first ring")).toBeOnTheScreen();
   });
 
   test("reshuffles its options after a wrong one", async () => {
-    await renderChallenge(CHOICE);
+    await renderChallenge(CHOICE_QUESTION);
     const listOptions = () =>
       screen.getAllByText(/^(dog|cat|cow)$/).map(({ props }) => props.children);
     const initialOptions = listOptions();
 
-    await press("cat");
+    await pressControl("cat");
 
     expect(listOptions()).not.toEqual(initialOptions);
   });
 
   test("ignores input for 2 s after a wrong option", async () => {
-    const phone = await renderChallenge(CHOICE);
-    await press("cat");
+    const phone = await renderChallenge(CHOICE_QUESTION);
+    await pressControl("cat");
 
-    await act(() => phone.clock.advanceBy(2 * SECOND_MS - 1));
+    await advanceClock(phone, 2 * SECOND_MS - 1);
+
     expect(screen.getByRole("button", { name: "dog" })).toBeDisabled();
+  });
 
-    await act(() => phone.clock.advanceBy(1));
+  test("accepts input again 2 s after a wrong option", async () => {
+    const phone = await renderChallenge(CHOICE_QUESTION);
+    await pressControl("cat");
+
+    await advanceClock(phone, 2 * SECOND_MS);
+
     expect(screen.getByRole("button", { name: "dog" })).toBeEnabled();
   });
 });
 
 describe("an order question", () => {
   test("still has five tokens after add, remove and add", async () => {
-    await renderChallenge(ORDER);
+    await renderChallenge(ORDER_QUESTION);
 
-    await press("Add the");
-    await press("Remove the");
-    await press("Add the");
+    await pressControl("Add the");
+    await pressControl("Remove the");
+    await pressControl("Add the");
 
     expect(
       screen.getAllByRole("button", { name: /^(Add|Remove) / }),
@@ -156,15 +164,15 @@ describe("an order question", () => {
   test.each([0, -1])(
     "accepts the equal token at index %i first",
     async (index) => {
-      await renderChallenge(ORDER);
+      await renderChallenge(ORDER_QUESTION);
 
       await userEvent.press(
         screen.getAllByRole("button", { name: "Add the" }).at(index),
       );
       for (const token of ["cat", "sees", "the", "dog"]) {
-        await press(`Add ${token}`);
+        await pressControl(`Add ${token}`);
       }
-      await press("Check");
+      await pressControl("Check");
 
       expect(await screen.findByText("Solved on first ring")).toBeOnTheScreen();
     },
@@ -172,6 +180,13 @@ describe("an order question", () => {
 });
 
 describe("a typed question", () => {
+  async function submitWrongAnswer(attemptCount: number) {
+    await userEvent.type(screen.getByLabelText("Your answer"), "gato");
+    for (let attempt = 0; attempt < attemptCount; attempt += 1) {
+      await pressControl("Check");
+    }
+  }
+
   test("has no autocorrect, suggestions or auto-capitalization", async () => {
     await renderChallenge({});
 
@@ -187,7 +202,7 @@ describe("a typed question", () => {
     await renderChallenge({});
 
     await userEvent.type(screen.getByLabelText("Your answer"), "a");
-    await press("ñ");
+    await pressControl("ñ");
 
     expect(screen.getByLabelText("Your answer")).toHaveDisplayValue("añ");
   });
@@ -195,21 +210,24 @@ describe("a typed question", () => {
   test("vibrates on a wrong answer", async () => {
     const phone = await renderChallenge({});
 
-    await userEvent.type(screen.getByLabelText("Your answer"), "gato");
-    await press("Check");
+    await submitWrongAnswer(1);
 
     expect(phone.device.singleVibrationCount).toBe(1);
   });
 
+  test("does not say how to see the lesson again after two wrong answers", async () => {
+    await renderChallenge({});
+
+    await submitWrongAnswer(2);
+
+    expect(screen.queryByText(/Lock your phone/)).not.toBeOnTheScreen();
+  });
+
   test("says how to see the lesson again after the third wrong answer", async () => {
     await renderChallenge({});
-    await userEvent.type(screen.getByLabelText("Your answer"), "gato");
 
-    await press("Check");
-    await press("Check");
-    expect(screen.queryByText(/Lock your phone/)).not.toBeOnTheScreen();
+    await submitWrongAnswer(3);
 
-    await press("Check");
     expect(screen.getByText(/Lock your phone/)).toBeOnTheScreen();
   });
 });
@@ -224,10 +242,8 @@ test("a gap question shows the response in its sentence", async () => {
 
 test("Solved names the number of returns", async () => {
   const phone = await ringItem({}, { isPro: true });
-  for (let returnCount = 0; returnCount < 2; returnCount += 1) {
-    await phone.pressVolumeKey();
-    await phone.clock.advanceBy(60 * SECOND_MS);
-  }
+  await silenceUntilReturn(phone);
+  await silenceUntilReturn(phone);
 
   await solveSession(phone);
   await renderApp(phone);
@@ -240,7 +256,7 @@ test("Solved offers another topic after a review of a complete topic", async () 
   await solveSession(phone);
   await renderApp(phone);
 
-  await press("Change topic");
+  await pressControl("Change topic");
 
   expect(
     await screen.findByRole("heading", { name: "Topics" }),

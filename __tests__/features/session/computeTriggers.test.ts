@@ -26,7 +26,7 @@ const SILENCED_SESSION = {
   nextReturnAt: "2027-01-11T06:01:00.000Z",
 } as AlarmSession;
 
-const SITUATIONS = [
+const SCENARIOS = [
   { name: "a free user", limits: FREE_LIMITS, session: null },
   { name: "a Pro user", limits: PRO_LIMITS, session: null },
   {
@@ -39,14 +39,14 @@ const SITUATIONS = [
 function planTriggers(
   schedulerKind: SchedulerKind,
   alarmFields: Partial<Alarm>[],
-  { limits, session } = SITUATIONS[0],
+  { limits, session } = SCENARIOS[0],
 ) {
-  const moment = { nowMs: NOW_MS, getUtcOffsetMinutes: () => 0 };
+  const clockSnapshot = { nowMs: NOW_MS, getUtcOffsetMinutes: () => 0 };
   const alarms = alarmFields.map((fields) =>
-    scheduleFromNow(buildAlarm(fields), moment),
+    scheduleFromNow(buildAlarm(fields), clockSnapshot),
   );
   return computeTriggers({ alarms, session, testAlarmMs: null }, false, {
-    ...moment,
+    ...clockSnapshot,
     limits,
     schedulerKind,
   });
@@ -71,14 +71,14 @@ function listTimes(
   );
 }
 
-describe.each(SITUATIONS)("with $name", (situation) => {
+describe.each(SCENARIOS)("with $name", (scenario) => {
   test.each([
     ["android", 25, 20],
     ["iosNotifications", 60, 21],
   ] as const)(
     "50 daily alarms on %s take at most %i triggers, with the soonest %i occurrences",
     (kind, budget, occurrenceCount) => {
-      const triggers = planTriggers(kind, FIFTY_DAILY_ALARMS, situation);
+      const triggers = planTriggers(kind, FIFTY_DAILY_ALARMS, scenario);
 
       expect(triggers.length).toBeLessThanOrEqual(budget);
       expect(listOccurrenceTimings(triggers).slice(0, occurrenceCount)).toEqual(
@@ -88,7 +88,7 @@ describe.each(SITUATIONS)("with $name", (situation) => {
   );
 
   test("50 daily alarms on AlarmKit take one schedule each and at most 11 returns", () => {
-    const triggers = planTriggers("alarmKit", FIFTY_DAILY_ALARMS, situation);
+    const triggers = planTriggers("alarmKit", FIFTY_DAILY_ALARMS, scenario);
 
     expect(listOccurrenceTimings(triggers)).toEqual(FIFTY_DAILY_ALARMS);
     expect(triggers.length).toBeLessThanOrEqual(50 + 11);
@@ -97,7 +97,7 @@ describe.each(SITUATIONS)("with $name", (situation) => {
   test.each(["android", "iosNotifications"] as const)(
     "returns on %s leave 20 days of a daily alarm scheduled",
     (kind) => {
-      const triggers = planTriggers(kind, [{ weekdays: EVERY_DAY }], situation);
+      const triggers = planTriggers(kind, [{ weekdays: EVERY_DAY }], scenario);
 
       expect(listOccurrenceTimings(triggers).slice(0, 20)).toEqual(
         listTimes(20, DAY_MS),
@@ -130,7 +130,7 @@ test.each([
   ["daily", EVERY_DAY, { hour: 7, minute: 0, weekdays: [0, 2, 3, 4, 5, 6] }],
   ["one-time", [], FIRST_OCCURRENCE_MS + DAY_MS],
 ])(
-  "a %s alarm on AlarmKit leaves out its last ring after the clock moves back",
+  "a %s alarm on AlarmKit excludes its last ring after the clock moves back",
   (_name, weekdays, expectedTiming) => {
     const triggers = planTriggers("alarmKit", [
       { weekdays, lastFiredAt: "2027-01-11T07:00:00.000Z" },

@@ -17,7 +17,7 @@ test("parentheses in another language stay in the text", () => {
   });
 });
 
-test("a term inside a longer word is passed over", () => {
+test("a term inside a longer word is not matched", () => {
   expect(splitAroundTerm("this is it", ["is"])).toEqual(["this ", "is", " it"]);
 });
 

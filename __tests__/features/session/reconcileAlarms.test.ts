@@ -12,18 +12,25 @@ import { EVERY_DAY } from "../../support/builders";
 import {
   advanceTo,
   answerQuestion,
+  createRingingPhone,
   createUserPhone,
   getContext,
   getPlayingSources,
   getSession,
+  restartApp,
   solveSession,
 } from "../../support/phone";
 
-test("a deferred alarm does not teach the item whose answer ends the deferral", async () => {
-  const phone = await createUserPhone({ alarms: [{}, { minute: 1 }] });
-  await advanceTo(phone, "2027-01-11T07:00Z");
+/** Returns a phone at 07:01:30, where a one-time 07:01 alarm waits for a lesson. */
+async function deferAlarm() {
+  const phone = await createRingingPhone({ alarms: [{}, { minute: 1 }] });
   await startLesson(getContext(phone));
   await advanceTo(phone, "2027-01-11T07:01:30Z");
+  return phone;
+}
+
+test("a deferred alarm does not teach the item whose answer ends the deferral", async () => {
+  const phone = await deferAlarm();
 
   await answerQuestion(phone, true);
 
@@ -34,10 +41,7 @@ test("a deferred alarm does not teach the item whose answer ends the deferral", 
 });
 
 test("a deferred alarm still rings after its topic is changed", async () => {
-  const phone = await createUserPhone({ alarms: [{}, { minute: 1 }] });
-  await advanceTo(phone, "2027-01-11T07:00Z");
-  await startLesson(getContext(phone));
-  await advanceTo(phone, "2027-01-11T07:01:30Z");
+  const phone = await deferAlarm();
 
   await editAlarms(getContext(phone), (alarms) =>
     alarms.map((alarm) => ({ ...alarm, topicId: "french" })),
@@ -67,8 +71,7 @@ test.each([
 
     phone.sqlDriver.failure = "none";
     await phone.leaveApp();
-    phone.forceQuit();
-    const { store } = await phone.openApp();
+    const { store } = await restartApp(phone);
 
     expect(store.get(storageStatusAtom)).toBe("ready");
     expect(store.get(alarmListAtom)).toMatchObject([{ enabled: false }]);
@@ -84,13 +87,12 @@ test("a test alarm rings once although the database rejects every write", async 
   await phone.clock.advanceBy(TEST_ALARM_DELAY_MS);
   await solveSession(phone);
 
-  phone.forceQuit();
-  await phone.openApp();
+  await restartApp(phone);
 
   expect(getPlayingSources(phone)).toEqual([]);
 });
 
-test("a skip holds after a change to a zone in which DST shifts its time", async () => {
+test("a skip persists after a change to a zone in which DST shifts its time", async () => {
   const phone = await createUserPhone({
     now: "2027-03-27T20:00Z",
     timeZone: "Europe/Berlin",

@@ -6,26 +6,17 @@ import {
 } from "../../../src/features/session/services/sessionActions";
 import {
   advanceTo,
+  createRingingPhone,
   createUserPhone,
   getContext,
   getPlayingSources,
   getSession,
+  getVolume,
   solveSession,
 } from "../../support/phone";
 
-async function ringAlarm(seed = {}) {
-  const phone = await createUserPhone({
-    alarms: [{ sound: "marimba" }],
-    ...seed,
-  });
-  await advanceTo(phone, "2027-01-11T07:00Z");
-  return phone;
-}
-
-const getVolume = (phone) => phone.audioPlayer.playingSounds[0].volume;
-
 test("the ring plays the alarm's sound at full volume", async () => {
-  const phone = await ringAlarm();
+  const phone = await createRingingPhone({ alarms: [{ sound: "marimba" }] });
 
   expect(phone.audioPlayer.playingSounds).toMatchObject([
     { source: "marimba", volume: 1 },
@@ -33,11 +24,13 @@ test("the ring plays the alarm's sound at full volume", async () => {
 });
 
 test("the ring vibrates", async () => {
-  expect((await ringAlarm()).device.isVibrating).toBe(true);
+  const phone = await createRingingPhone();
+
+  expect(phone.device.isVibrating).toBe(true);
 });
 
 test("the ring drops to 25% when the lesson starts", async () => {
-  const phone = await ringAlarm();
+  const phone = await createRingingPhone();
 
   await startLesson(getContext(phone));
 
@@ -45,7 +38,7 @@ test("the ring drops to 25% when the lesson starts", async () => {
 });
 
 test("the ring is at full volume again after 20 s without a touch", async () => {
-  const phone = await ringAlarm();
+  const phone = await createRingingPhone();
   await startLesson(getContext(phone));
 
   await phone.clock.advanceBy(20 * SECOND_MS);
@@ -53,8 +46,8 @@ test("the ring is at full volume again after 20 s without a touch", async () => 
   expect(getVolume(phone)).toBe(1);
 });
 
-test("a touch restarts the 20 s", async () => {
-  const phone = await ringAlarm();
+test("a touch restarts the 20 s idle timeout", async () => {
+  const phone = await createRingingPhone();
   await startLesson(getContext(phone));
   await phone.clock.advanceBy(15 * SECOND_MS);
 
@@ -65,7 +58,7 @@ test("a touch restarts the 20 s", async () => {
 });
 
 test("a touch on the Ringing screen does not lower the ring", async () => {
-  const phone = await ringAlarm();
+  const phone = await createRingingPhone();
 
   registerTouch(getContext(phone));
 
@@ -73,19 +66,17 @@ test("a touch on the Ringing screen does not lower the ring", async () => {
 });
 
 test("solving stops the sound, the vibration and the notification", async () => {
-  const phone = await ringAlarm();
+  const phone = await createRingingPhone();
 
   await solveSession(phone);
 
-  expect([
-    getPlayingSources(phone),
-    phone.device.isVibrating,
-    phone.notifier.ring,
-  ]).toEqual([[], false, null]);
+  expect(getPlayingSources(phone)).toEqual([]);
+  expect(phone.device.isVibrating).toBe(false);
+  expect(phone.notifier.ring).toBeNull();
 });
 
 test("an untouched Pro ring counts as silenced after 10 minutes", async () => {
-  const phone = await ringAlarm({ isPro: true });
+  const phone = await createRingingPhone({ isPro: true });
 
   await phone.clock.advanceBy(10 * MINUTE_MS);
 
@@ -96,7 +87,7 @@ test("an untouched Pro ring counts as silenced after 10 minutes", async () => {
 });
 
 test("a silenced free session resumes without sound", async () => {
-  const phone = await ringAlarm();
+  const phone = await createRingingPhone();
   await phone.pressVolumeKey();
 
   await startLesson(getContext(phone));
@@ -105,7 +96,10 @@ test("a silenced free session resumes without sound", async () => {
 });
 
 test("a silenced Pro session rings again when it is resumed", async () => {
-  const phone = await ringAlarm({ isPro: true });
+  const phone = await createRingingPhone({
+    isPro: true,
+    alarms: [{ sound: "marimba" }],
+  });
   await phone.pressVolumeKey();
 
   await startLesson(getContext(phone));
@@ -123,7 +117,7 @@ test("the notification rings when the sound cannot be loaded", async () => {
 });
 
 test("the notification takes over when the player fails mid-ring", async () => {
-  const phone = await ringAlarm();
+  const phone = await createRingingPhone({ alarms: [{ sound: "marimba" }] });
 
   await phone.audioPlayer.playingSounds[0].onError(
     new Error("media server died"),
@@ -132,15 +126,27 @@ test("the notification takes over when the player fails mid-ring", async () => {
   expect(phone.notifier.ring.fallbackSound).toBe("marimba");
 });
 
-test("the app shows over the lock screen from the ring until Solved closes", async () => {
-  const phone = await createUserPhone({ alarms: [{}] });
-  const windowStates = [phone.device.isSessionWindowEnabled];
+describe("the window over the lock screen", () => {
+  test("is disabled before the ring", async () => {
+    const phone = await createUserPhone({ alarms: [{}] });
 
-  await advanceTo(phone, "2027-01-11T07:00Z");
-  await solveSession(phone);
-  windowStates.push(phone.device.isSessionWindowEnabled);
-  await closeSolvedSession(getContext(phone));
-  windowStates.push(phone.device.isSessionWindowEnabled);
+    expect(phone.device.isSessionWindowEnabled).toBe(false);
+  });
 
-  expect(windowStates).toEqual([false, true, false]);
+  test("stays enabled after the solve", async () => {
+    const phone = await createRingingPhone();
+
+    await solveSession(phone);
+
+    expect(phone.device.isSessionWindowEnabled).toBe(true);
+  });
+
+  test("is disabled when Solved closes", async () => {
+    const phone = await createRingingPhone();
+    await solveSession(phone);
+
+    await closeSolvedSession(getContext(phone));
+
+    expect(phone.device.isSessionWindowEnabled).toBe(false);
+  });
 });

@@ -1,3 +1,4 @@
+import type { FakePhone } from "../../../dev/fakes/FakePhone";
 import { MINUTE_MS, SECOND_MS } from "../../../src/core/time/durations";
 import { reconcileAlarms } from "../../../src/features/session/services/reconcileAlarms";
 import {
@@ -10,25 +11,25 @@ import { EVERY_DAY } from "../../support/builders";
 import {
   advanceTo,
   answerQuestion,
+  createRingingPhone,
   createUserPhone,
   getContext,
   getSession,
+  lapsePro,
+  silenceUntilReturn,
   solveSession,
 } from "../../support/phone";
 
-async function ringAlarm(seed = {}, alarm = {}) {
-  const phone = await createUserPhone({ alarms: [alarm], ...seed });
-  await advanceTo(phone, "2027-01-11T07:00Z");
-  return phone;
+function selectDayRecords({ sqlDriver }: FakePhone) {
+  return sqlDriver.query("SELECT date, firstRingSolved FROM dayRecords");
 }
 
-const selectDayRecords = (phone) =>
-  phone.sqlDriver.query("SELECT date, firstRingSolved FROM dayRecords");
-const selectProgress = (phone) =>
-  phone.sqlDriver.query("SELECT itemId, attempts FROM itemProgress");
+function selectProgress({ sqlDriver }: FakePhone) {
+  return sqlDriver.query("SELECT itemId, attempts FROM itemProgress");
+}
 
 test("solving on the first ring records a counting day", async () => {
-  const phone = await ringAlarm();
+  const phone = await createRingingPhone();
 
   await solveSession(phone);
 
@@ -38,9 +39,8 @@ test("solving on the first ring records a counting day", async () => {
 });
 
 test("solving after a return records a day that does not count", async () => {
-  const phone = await ringAlarm({ isPro: true });
-  await phone.pressVolumeKey();
-  await phone.clock.advanceBy(MINUTE_MS);
+  const phone = await createRingingPhone({ isPro: true });
+  await silenceUntilReturn(phone);
 
   await solveSession(phone);
 
@@ -49,8 +49,8 @@ test("solving after a return records a day that does not count", async () => {
   ]);
 });
 
-test("coming back before the return fires is still the first ring", async () => {
-  const phone = await ringAlarm({ isPro: true });
+test("resuming before the return fires is still the first ring", async () => {
+  const phone = await createRingingPhone({ isPro: true });
   await startLesson(getContext(phone));
   await phone.leaveApp();
   await phone.clock.advanceBy(50 * SECOND_MS);
@@ -62,18 +62,19 @@ test("coming back before the return fires is still the first ring", async () => 
 });
 
 test("an expired session records no day", async () => {
-  const phone = await ringAlarm();
+  const phone = await createRingingPhone();
 
   await phone.clock.advanceBy(30 * MINUTE_MS);
 
-  expect([getSession(phone), await selectDayRecords(phone)]).toEqual([
-    null,
-    [],
-  ]);
+  expect(getSession(phone)).toBeNull();
+  expect(await selectDayRecords(phone)).toEqual([]);
 });
 
 test("an item retires with its attempts as soon as its question is answered", async () => {
-  const phone = await ringAlarm({ isPro: true }, { questionCount: 2 });
+  const phone = await createRingingPhone({
+    isPro: true,
+    alarms: [{ questionCount: 2 }],
+  });
 
   await answerQuestion(phone, false);
   await answerQuestion(phone, true);
@@ -84,7 +85,10 @@ test("an item retires with its attempts as soon as its question is answered", as
 });
 
 test("a double tap on the correct option answers one question", async () => {
-  const phone = await ringAlarm({ isPro: true }, { questionCount: 2 });
+  const phone = await createRingingPhone({
+    isPro: true,
+    alarms: [{ questionCount: 2 }],
+  });
   const context = getContext(phone);
   await startLesson(context);
   await startChallenge(context);
@@ -98,18 +102,16 @@ test("a double tap on the correct option answers one question", async () => {
 });
 
 test("an open session keeps its returns after Pro lapses", async () => {
-  const phone = await ringAlarm({ isPro: true });
-  phone.billing.lapse();
-  await phone.device.emit("enteredForeground");
+  const phone = await createRingingPhone({ isPro: true });
+  await lapsePro(phone);
 
-  await phone.pressVolumeKey();
-  await phone.clock.advanceBy(MINUTE_MS);
+  await silenceUntilReturn(phone);
 
   expect(getSession(phone)).toMatchObject({ state: "ringing", returns: 1 });
 });
 
 test("a solve that the database rejected is stored once it recovers", async () => {
-  const phone = await ringAlarm();
+  const phone = await createRingingPhone();
   phone.sqlDriver.failure = "writes";
   await solveSession(phone);
 
@@ -136,10 +138,8 @@ test("a test alarm retires nothing and records no day", async () => {
 
   await solveSession(phone);
 
-  expect([await selectProgress(phone), await selectDayRecords(phone)]).toEqual([
-    [],
-    [],
-  ]);
+  expect(await selectProgress(phone)).toEqual([]);
+  expect(await selectDayRecords(phone)).toEqual([]);
 });
 
 test("a test alarm does not replace a real session", async () => {
@@ -163,11 +163,11 @@ test("reconciling with nothing changed writes nothing", async () => {
     phone.triggerScheduler.writeCount,
     phone.sqlDriver.statementCount,
   ];
-  const writeCounts = countWrites();
+  const initialWriteCounts = countWrites();
 
   await reconcileAlarms(getContext(phone));
 
-  expect(countWrites()).toEqual(writeCounts);
+  expect(countWrites()).toEqual(initialWriteCounts);
 });
 
 test("a cold start reaches the first lesson in at most 10 SQL statements", async () => {

@@ -1,8 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import type { FakePhone } from "../../../dev/fakes/FakePhone";
 import { version } from "../../../package.json";
-import { userSettingsAtom } from "../../../src/atoms/settings";
 import { DAY_MS, SECOND_MS } from "../../../src/core/time/durations";
 import { STORE_TIMEOUT_MS } from "../../../src/features/subscription/services/storeRequest";
 import {
@@ -12,11 +10,7 @@ import {
   renderTab,
 } from "../../support/appScreens";
 import { buildPack } from "../../support/builders";
-import { getContext, getSession } from "../../support/phone";
-
-function getSettings(phone: FakePhone) {
-  return getContext(phone).store.get(userSettingsAtom);
-}
+import { getSession, getSettings, lapsePro } from "../../support/phone";
 
 describe("the pickers", () => {
   test.each([
@@ -82,8 +76,7 @@ describe("the subscription", () => {
       packs: [buildPack(), buildPack({ id: "french" })],
     });
 
-    phone.billing.lapse();
-    await emitForeground(phone);
+    await act(() => lapsePro(phone));
 
     expect(screen.getByText("Pro has ended")).toBeOnTheScreen();
     expect(screen.getByText("Normal")).toBeOnTheScreen();

@@ -1,10 +1,10 @@
 import { dependencies } from "../../../package.json";
 import licences from "../../../src/generated/licences.json";
 
-const names = licences.works.map(({ name }) => name);
+const workNames = licences.works.map(({ name }) => name);
 
 test("lists every production dependency and font", () => {
-  expect(names).toEqual(
+  expect(workNames).toEqual(
     expect.arrayContaining([
       ...Object.keys(dependencies),
       "Figtree",
@@ -15,7 +15,9 @@ test("lists every production dependency and font", () => {
 });
 
 test("lists no build tool", () => {
-  expect(names.filter((name) => /^(metro|jest|vite)$/.test(name))).toEqual([]);
+  expect(workNames.filter((name) => /^(metro|jest|vite)$/.test(name))).toEqual(
+    [],
+  );
 });
 
 test("has a licence name and text for every work", () => {

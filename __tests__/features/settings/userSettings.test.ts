@@ -1,5 +1,3 @@
-import type { FakePhone } from "../../../dev/fakes/FakePhone";
-import { userSettingsAtom } from "../../../src/atoms/settings";
 import { updateUserSettings } from "../../../src/features/settings/services/userSettings";
 import {
   DEFAULT_USER_SETTINGS,
@@ -11,6 +9,7 @@ import {
   createUserPhone,
   getContext,
   getPlayingSources,
+  getSettings,
   restartApp,
 } from "../../support/phone";
 
@@ -21,10 +20,6 @@ const CUSTOM_SETTINGS: UserSettings = {
   theme: "dark",
   hasCompletedOnboarding: true,
 };
-
-function getSettings(phone: FakePhone) {
-  return getContext(phone).store.get(userSettingsAtom);
-}
 
 async function launchWithStoredSettings(json: string) {
   const phone = await createPhone();

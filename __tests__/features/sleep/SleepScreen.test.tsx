@@ -1,15 +1,18 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import type { FakePhone } from "../../../dev/fakes/FakePhone";
 import { buildAlarmDraft, type UserSeed } from "../../../dev/seedUser";
-import { userSettingsAtom } from "../../../src/atoms/settings";
-import { paywallRequestAtom } from "../../../src/atoms/subscription";
 import { MINUTE_MS, SECOND_MS } from "../../../src/core/time/durations";
 import { saveAlarm } from "../../../src/features/alarms/services/alarmActions";
 import { selectMode } from "../../../src/features/sleep/services/sleepActions";
-import { emitForeground, pressControl } from "../../support/appScreens";
+import { advanceClock, pressControl } from "../../support/appScreens";
+import {
+  getSettings,
+  getVolume,
+  lapsePro,
+  restartApp,
+} from "../../support/phone";
 import { openTab, renderApp } from "../../support/renderApp";
-import { createSleepPhone, getVolume, listAudibleSounds } from "./sleepPhone";
+import { createSleepPhone, listAudibleSounds } from "./sleepPhone";
 
 async function openSleepTab(seed: Partial<UserSeed> = {}) {
   const setup = await createSleepPhone(seed);
@@ -28,9 +31,10 @@ async function pressPlay() {
   await screen.findByText("left");
 }
 
-async function lapsePro(phone: FakePhone) {
-  phone.billing.lapse();
-  await emitForeground(phone);
+function setVolumeSlider(percent: number) {
+  return act(async () =>
+    fireEvent(screen.getByLabelText("Volume"), "valueChange", percent),
+  );
 }
 
 test("marks a selected sound as downloaded without playing it", async () => {
@@ -47,7 +51,7 @@ test("counts the remaining time down", async () => {
   await selectTimer(/15 min/);
   await pressPlay();
 
-  await act(() => phone.clock.advanceBy(2 * MINUTE_MS + 50 * SECOND_MS));
+  await advanceClock(phone, 2 * MINUTE_MS + 50 * SECOND_MS);
 
   expect(screen.getByRole("timer")).toHaveTextContent("Rain12:10left");
 });
@@ -62,23 +66,27 @@ test("stops the sound with Stop", async () => {
   expect(screen.getByRole("button", { name: "Play" })).toBeOnTheScreen();
 });
 
-test("applies the volume at once and keeps it for the next launch", async () => {
+test("applies the volume to the playing sound", async () => {
   const { phone } = await openSleepTab();
   await pressPlay();
 
-  await act(async () =>
-    fireEvent(screen.getByLabelText("Volume"), "valueChange", 30),
-  );
+  await setVolumeSlider(30);
 
   expect(getVolume(phone)).toBe(0.3);
-  screen.unmount();
-  phone.forceQuit();
-  expect((await phone.openApp()).store.get(userSettingsAtom).sleepVolume).toBe(
-    0.3,
-  );
 });
 
-test("shows the awaited alarm and follows its edits", async () => {
+test("keeps the volume for the next launch", async () => {
+  const { phone } = await openSleepTab();
+  await pressPlay();
+  await setVolumeSlider(30);
+  screen.unmount();
+
+  await restartApp(phone);
+
+  expect(getSettings(phone).sleepVolume).toBe(0.3);
+});
+
+test("follows an edit of the awaited alarm", async () => {
   const { context } = await openSleepTab({ alarms: [{ hour: 7 }] });
   await selectTimer(/Until alarm/);
 
@@ -127,19 +135,36 @@ test("says that a sound could not start", async () => {
   expect(await screen.findByRole("alert")).toHaveTextContent(/interrupted/);
 });
 
-test("stops, reports and explains a playback error", async () => {
-  const { phone } = await openSleepTab();
-  await pressPlay();
+describe("a playback error", () => {
+  async function failPlayback() {
+    const { phone } = await openSleepTab();
+    await pressPlay();
+    await act(async () =>
+      phone.audioPlayer.playingSounds[0].onError(new Error("Decoder failed")),
+    );
+    return phone;
+  }
 
-  act(() =>
-    phone.audioPlayer.playingSounds[0].onError(new Error("Decoder failed")),
-  );
+  test("shows an alert", async () => {
+    await failPlayback();
 
-  expect(screen.getByRole("alert")).toHaveTextContent(/interrupted/);
-  expect(phone.reportedErrors).toMatchObject([
-    { operation: "play sleep sound" },
-  ]);
-  expect([listAudibleSounds(phone), phone.notifier.sleep]).toEqual([[], null]);
+    expect(screen.getByRole("alert")).toHaveTextContent(/interrupted/);
+  });
+
+  test("is reported", async () => {
+    const phone = await failPlayback();
+
+    expect(phone.reportedErrors).toMatchObject([
+      { operation: "play sleep sound" },
+    ]);
+  });
+
+  test("stops the sound and its notification", async () => {
+    const phone = await failPlayback();
+
+    expect(listAudibleSounds(phone)).toEqual([]);
+    expect(phone.notifier.sleep).toBeNull();
+  });
 });
 
 test.each([
@@ -148,22 +173,30 @@ test.each([
 ] as const)(
   "opens the paywall for a free user from the %s %s",
   async (role, name) => {
-    const { context } = await openSleepTab({ isPro: false });
+    await openSleepTab({ isPro: false });
 
     await pressControl(name, role);
 
-    expect(context.store.get(paywallRequestAtom)?.feature).toBe("sleep");
+    expect(screen.getByText("Fall asleep with Pro")).toBeOnTheScreen();
   },
 );
 
-test("plays on through a lapse of Pro, and locks once stopped", async () => {
+test("keeps playing after Pro lapses", async () => {
   const { phone } = await openSleepTab();
   await pressPlay();
 
-  await lapsePro(phone);
+  await act(() => lapsePro(phone));
+
   expect(listAudibleSounds(phone)).toEqual(["rain"]);
+});
+
+test("locks once the sound is stopped after Pro lapses", async () => {
+  const { phone } = await openSleepTab();
+  await pressPlay();
+  await act(() => lapsePro(phone));
 
   await pressControl("Stop");
+
   expect(
     screen.getByRole("button", { name: "Unlock with Pro" }),
   ).toBeOnTheScreen();

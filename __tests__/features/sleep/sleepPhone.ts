@@ -53,10 +53,6 @@ export function listAudibleSounds(phone: FakePhone): string[] {
   });
 }
 
-export function getVolume(phone: FakePhone): number | undefined {
-  return phone.audioPlayer.playingSounds[0]?.volume;
-}
-
 export function getSleepState(phone: FakePhone) {
   return getContext(phone).store.get(sleepPlaybackAtom).state;
 }

@@ -7,7 +7,7 @@ import {
 } from "../../../src/features/sleep/services/sleepActions";
 import { stopSleep } from "../../../src/features/sleep/services/sleepPlayer";
 import { DEFAULT_RING_SOUND } from "../../../src/models/alarm";
-import { advanceTo, solveSession } from "../../support/phone";
+import { advanceTo, restartApp, solveSession } from "../../support/phone";
 import {
   createSleepPhone,
   getSleepState,
@@ -52,10 +52,10 @@ describe("an alarm", () => {
     });
     await advanceTo(phone, "2027-01-11T06:00:59Z");
     server.setFault({ type: "delay", delayMs: 200 }, /^\/sounds/);
-    const start = startSleep(context);
+    const startPromise = startSleep(context);
 
     await advanceTo(phone, "2027-01-11T06:01:00Z");
-    await start;
+    await startPromise;
 
     expect(listAudibleSounds(phone)).toEqual([DEFAULT_RING_SOUND]);
   });
@@ -189,9 +189,8 @@ describe("a relaunch", () => {
   test("keeps the selected sound and timer", async () => {
     const { phone } = await createSleepPhone();
     await playSleepSound(phone, "fan", "untilAlarm");
-    phone.forceQuit();
 
-    const { store } = await phone.openApp();
+    const { store } = await restartApp(phone);
 
     expect(store.get(sleepSelectionAtom)).toEqual({
       soundId: "fan",

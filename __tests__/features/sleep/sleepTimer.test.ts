@@ -14,11 +14,10 @@ import {
   selectSound,
   setSleepVolume,
 } from "../../../src/features/sleep/services/sleepActions";
-import { advanceTo } from "../../support/phone";
+import { advanceTo, getVolume } from "../../support/phone";
 import {
   createSleepPhone,
   getSleepState,
-  getVolume,
   listAudibleSounds,
   playSleepSound,
   SLEEP_VOLUME,

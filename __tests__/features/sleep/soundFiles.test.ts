@@ -25,10 +25,10 @@ function countDownloads(server: FixtureServer): number {
 
 async function timeOutDownload(phone: FakePhone, server: FixtureServer) {
   server.setFault({ type: "delay", delayMs: 60_000 }, /rain/);
-  const start = startSleep(getContext(phone));
+  const startPromise = startSleep(getContext(phone));
   await waitFor(() => expect(countDownloads(server)).toBe(1));
   await phone.clock.advanceBy(REQUEST_TIMEOUT_MS);
-  await start;
+  await startPromise;
 }
 
 test("plays a downloaded sound offline after a relaunch", async () => {

@@ -42,7 +42,7 @@ describe("getEntitlementLimits", () => {
     ["exactly 7 days after the check", 7 * DAY_MS, PRO_LIMITS],
     ["1 ms past 7 days", 7 * DAY_MS + 1, FREE_LIMITS],
     ["after the clock moved back a day", -DAY_MS, PRO_LIMITS],
-    ["when the check lies a year ahead", -365 * DAY_MS, FREE_LIMITS],
+    ["when lastCheckedAt is a year in the future", -365 * DAY_MS, FREE_LIMITS],
   ])("applies the cache lifetime %s", (_, ageMs, expectedLimits) => {
     const nowMs = CHECKED_AT_MS + ageMs;
 
@@ -83,7 +83,7 @@ describe("while the store is unreachable", () => {
     expect(getLimits(phone)).toBe(PRO_LIMITS);
   });
 
-  test("does not extend the 7 days with a failed check", async () => {
+  test("does not extend the 7-day cache lifetime with a failed check", async () => {
     const phone = await createOfflineProPhone();
     await relaunchAfter(phone, 6 * DAY_MS);
 
@@ -141,7 +141,7 @@ test("applies a lapse at launch", async () => {
   expect(getLimits(phone)).toBe(FREE_LIMITS);
 });
 
-test("restarts the 7 days with each successful check", async () => {
+test("restarts the 7-day cache lifetime with each successful check", async () => {
   const phone = await createUserPhone({ isPro: true });
   await relaunchAfter(phone, 6 * DAY_MS);
   phone.billing.isStoreAvailable = false;
@@ -151,7 +151,7 @@ test("restarts the 7 days with each successful check", async () => {
   expect(getLimits(phone)).toBe(PRO_LIMITS);
 });
 
-test("ends a check that the store never answers, and keeps Pro", async () => {
+test("keeps Pro when the check times out", async () => {
   const phone = await createUserPhone({ isPro: true });
   phone.billing.isUnresponsive = true;
 

@@ -9,6 +9,7 @@ import {
   getContext,
   getPlayingSources,
   getSession,
+  lapsePro,
 } from "../../support/phone";
 
 const RING_TIME = "2027-01-20T07:00:00Z";
@@ -44,13 +45,7 @@ function readTables(phone: FakePhone) {
 }
 
 describe.each([
-  [
-    "a lapse that the store reports",
-    async (phone: FakePhone) => {
-      phone.billing.lapse();
-      await phone.device.emit("enteredForeground");
-    },
-  ],
+  ["a lapse that the store reports", lapsePro],
   [
     "7 days without the store",
     async (phone: FakePhone) => {

@@ -75,7 +75,7 @@ test("shows only the topics that match the search", async () => {
   expect(screen.getAllByRole("checkbox")).toEqual([getCheckbox("Python")]);
 });
 
-test("says so when no topic matches the search", async () => {
+test("shows No topics found when no topic matches the search", async () => {
   await openTopics();
 
   fireEvent.changeText(screen.getByPlaceholderText("Search topics"), "zzz");
@@ -84,12 +84,22 @@ test("says so when no topic matches the search", async () => {
 });
 
 describe("with Pro", () => {
-  test("ticks a topic after Retry has completed its download", async () => {
+  async function failFrenchDownload() {
     const { server } = await openTopics({ isPro: true });
     server.setFault({ type: "status", status: 500 });
     await pressControl(/French/, "checkbox");
     await screen.findByText("Couldn’t reach Wakelore.");
+    return server;
+  }
+
+  test("leaves a topic unchecked when its download fails", async () => {
+    await failFrenchDownload();
+
     expect(getCheckbox("French")).not.toBeChecked();
+  });
+
+  test("checks a topic after Retry has completed its download", async () => {
+    const server = await failFrenchDownload();
     server.setFault(null);
 
     await pressControl("Retry: French");
@@ -97,7 +107,7 @@ describe("with Pro", () => {
     await waitFor(() => expect(getCheckbox("French")).toBeChecked());
   });
 
-  test("removes a topic that no alarm uses at once", async () => {
+  test("removes a topic that no alarm uses without a confirmation", async () => {
     const { phone } = await openTopics(TWO_TOPICS);
 
     await pressControl(/French/, "checkbox");
@@ -106,16 +116,23 @@ describe("with Pro", () => {
   });
 
   test("asks before it moves the alarms of a removed topic", async () => {
+    await openTopics({ ...TWO_TOPICS, alarms: [{}] });
+
+    await pressControl(/Spanish/, "checkbox");
+
+    expect(screen.getByText(/One alarm will teach French/)).toBeOnTheScreen();
+  });
+
+  test("removes a topic that an alarm uses after the confirmation", async () => {
     const { phone } = await openTopics({ ...TWO_TOPICS, alarms: [{}] });
     await pressControl(/Spanish/, "checkbox");
-    expect(screen.getByText(/One alarm will teach French/)).toBeOnTheScreen();
 
     await pressControl("Remove topic");
 
     expect(await readChosenTopicIds(phone)).toEqual(["french"]);
   });
 
-  test("keeps the topic ticked and says so if the removal cannot be saved", async () => {
+  test("keeps the topic checked and shows an error if the removal cannot be saved", async () => {
     const { phone } = await openTopics(TWO_TOPICS);
     phone.sqlDriver.failure = "writes";
 
