@@ -1,5 +1,7 @@
 import { launchAdapters } from "../../phone/simulatedPhone";
 
+afterEach(() => jest.restoreAllMocks());
+
 test("a report keeps the operation, the type and the stack, but not the message", async () => {
   const { phone, dependencies } = await launchAdapters("android");
 
@@ -14,7 +16,7 @@ test("a report keeps the operation, the type and the stack, but not the message"
   expect(report?.stack).not.toContain("madrugar");
 });
 
-test("a thrown value that is not an Error is left out", async () => {
+test("a thrown value that is not an Error is omitted from the report", async () => {
   const { phone, dependencies } = await launchAdapters("android");
 
   dependencies.crashReporter.reportError({ term: "madrugar" }, "import pack");

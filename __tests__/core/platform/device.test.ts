@@ -9,13 +9,20 @@ import {
 
 describe.each(["android", "iosNotifications"] as const)("%s", (profile) => {
   test("the UTC offset follows a change of zone in a running process", async () => {
-    const { phone, dependencies, events } = await launchAdapters(profile);
+    const { phone, dependencies } = await launchAdapters(profile);
 
     await phone.setTimeZone("Asia/Kolkata");
 
     expect(dependencies.clock.getUtcOffsetMinutes(parseTime("06:00"))).toBe(
       330,
     );
+  });
+
+  test("a change of zone emits systemChanged", async () => {
+    const { phone, events } = await launchAdapters(profile);
+
+    await phone.setTimeZone("Asia/Kolkata");
+
     expect(events).toEqual(["systemChanged"]);
   });
 
@@ -39,7 +46,7 @@ describe.each(["android", "iosNotifications"] as const)("%s", (profile) => {
     expect(firedTimers).toEqual(["kept"]);
   });
 
-  test("a failing listener is reported and does not keep the event from the others", async () => {
+  test("a failing listener is reported and does not block the later listeners", async () => {
     const {
       phone,
       dependencies: { device },

@@ -1,7 +1,7 @@
 import type { FakeResponse } from "../../../dev/fakes/libraries/FakeFileSystem";
 import { launchAdapters } from "../../phone/simulatedPhone";
 
-const URL = "https://api.wakelore.test/packs";
+const PACK_URL = "https://api.wakelore.test/packs";
 
 async function launchWithResponse(
   response: FakeResponse = { statusCode: 200, body: "abc" },
@@ -10,32 +10,40 @@ async function launchWithResponse(
     phone,
     dependencies: { fileStore },
   } = await launchAdapters("iosNotifications");
-  phone.fileSystem.responses.set(URL, response);
+  phone.fileSystem.responses.set(PACK_URL, response);
   const controller = new AbortController();
   const onProgress = jest.fn();
-  const download = (path: string) =>
+  const downloadPack = (path: string) =>
     fileStore.downloadFile({
-      url: URL,
+      url: PACK_URL,
       path,
       signal: controller.signal,
       onProgress,
     });
-  return { phone, fileStore, controller, onProgress, download };
+  return { phone, fileStore, controller, onProgress, downloadPack };
 }
 
-test("a download stores the body and reports its progress", async () => {
-  const { fileStore, onProgress, download } = await launchWithResponse();
+test("a download stores the body", async () => {
+  const { fileStore, downloadPack } = await launchWithResponse();
 
-  expect(await download("pack.tmp")).toBe(200);
+  const status = await downloadPack("pack.tmp");
 
+  expect(status).toBe(200);
   expect(await fileStore.readText("pack.tmp")).toBe("abc");
+});
+
+test("a download reports its progress in bytes", async () => {
+  const { onProgress, downloadPack } = await launchWithResponse();
+
+  await downloadPack("pack.tmp");
+
   expect(onProgress).toHaveBeenCalledWith(3);
 });
 
 test("computeSha256 returns lower-case hexadecimal", async () => {
-  const { fileStore, download } = await launchWithResponse();
+  const { fileStore, downloadPack } = await launchWithResponse();
 
-  await download("pack.tmp");
+  await downloadPack("pack.tmp");
 
   expect(await fileStore.computeSha256("pack.tmp")).toBe(
     "ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad",
@@ -43,18 +51,21 @@ test("computeSha256 returns lower-case hexadecimal", async () => {
 });
 
 test("an HTTP error resolves with its status", async () => {
-  const { download } = await launchWithResponse({ statusCode: 500, body: "" });
+  const { downloadPack } = await launchWithResponse({
+    statusCode: 500,
+    body: "",
+  });
 
-  expect(await download("pack.tmp")).toBe(500);
+  expect(await downloadPack("pack.tmp")).toBe(500);
 });
 
 test("aborting stops a stalled transfer and rejects", async () => {
-  const { phone, controller, download } = await launchWithResponse({
+  const { phone, controller, downloadPack } = await launchWithResponse({
     statusCode: 200,
     body: "a",
     isStalled: true,
   });
-  const result = download("pack.tmp");
+  const result = downloadPack("pack.tmp");
   await phone.advanceBy(15_000);
 
   controller.abort();
@@ -64,19 +75,19 @@ test("aborting stops a stalled transfer and rejects", async () => {
 });
 
 test("an aborted signal starts no transfer", async () => {
-  const { fileStore, controller, download } = await launchWithResponse();
+  const { fileStore, controller, downloadPack } = await launchWithResponse();
 
   controller.abort();
 
-  await expect(download("pack.tmp")).rejects.toThrow("aborted");
+  await expect(downloadPack("pack.tmp")).rejects.toThrow("aborted");
   expect(await fileStore.hasFile("pack.tmp")).toBe(false);
 });
 
 test("moveFile replaces an existing file", async () => {
-  const { phone, fileStore, download } = await launchWithResponse();
-  await download("rain.wav");
-  phone.fileSystem.responses.set(URL, { statusCode: 200, body: "new" });
-  await download("rain.tmp");
+  const { phone, fileStore, downloadPack } = await launchWithResponse();
+  await downloadPack("rain.wav");
+  phone.fileSystem.responses.set(PACK_URL, { statusCode: 200, body: "new" });
+  await downloadPack("rain.tmp");
 
   await fileStore.moveFile("rain.tmp", "rain.wav");
 
@@ -91,9 +102,9 @@ test("deleteFile ignores a missing file", async () => {
 });
 
 test("downloads are excluded from iOS backups", async () => {
-  const { phone, download } = await launchWithResponse();
+  const { phone, downloadPack } = await launchWithResponse();
 
-  await download("pack.tmp");
+  await downloadPack("pack.tmp");
 
   expect([...phone.fileSystem.directories.values()]).toEqual([
     { NSURLIsExcludedFromBackupKey: true },
