@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import Svg, { Path } from "react-native-svg";
 
@@ -17,19 +17,14 @@ interface AppIconProps {
 export function AppIcon({ name, size = 24, color }: AppIconProps) {
   const { colors } = useTheme();
   return (
-    <Svg
-      aria-hidden
-      pointerEvents="none"
-      width={size}
-      height={size}
-      viewBox="0 0 24 24"
-      style={styles.icon}
-    >
-      <Path d={iconPaths[name]} fill={color ?? colors.onSurfaceVariant} />
-    </Svg>
+    <View aria-hidden style={styles.icon}>
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path d={iconPaths[name]} fill={color ?? colors.onSurfaceVariant} />
+      </Svg>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  icon: { flexShrink: 0 },
+  icon: { pointerEvents: "none" },
 });

@@ -240,6 +240,12 @@ test("a gap question shows the response in its sentence", async () => {
   expect(screen.getByText("Mi per ladra.")).toBeOnTheScreen();
 });
 
+test("a screen reader reads an empty gap as blank", async () => {
+  await renderChallenge({ kind: "gap", prompt: "Mi ____ ladra." });
+
+  expect(screen.getByRole("heading")).toHaveAccessibleName("Mi blank ladra.");
+});
+
 test("Solved names the number of returns", async () => {
   const phone = await ringItem({}, { isPro: true });
   await silenceUntilReturn(phone);

@@ -162,6 +162,18 @@ describe("after a change of the lesson language", () => {
     expect(getSession(phone)?.lessons[0]?.item).toEqual(SPANISH.items[0]);
   });
 
+  test("replaces the packs when the connection comes back", async () => {
+    const { phone, context } = await createTopicPhone({ serverPacks });
+    phone.isOnline = false;
+    await updateUserSettings(context, { explainLang: "fr" });
+    await syncTopics(context);
+    phone.isOnline = true;
+
+    await phone.device.emit("networkReconnected");
+
+    expect(await readStoredItems(phone, "spanish")).toEqual(TRANSLATION.items);
+  });
+
   test("replaces the packs at the next launch if it was offline", async () => {
     const { phone, context } = await createTopicPhone({ serverPacks });
     phone.isOnline = false;

@@ -27,10 +27,13 @@ export function ProgressCards({
   onDayPress,
 }: ProgressCardsProps) {
   const { width } = useWindowDimensions();
+  const isNarrow = width < NARROW_WINDOW_WIDTH;
+  const needsWidening =
+    onDayPress && !isNarrow && width < MIN_WIDTH_FOR_MARGINS;
   return (
-    <View style={[styles.cards, width < MIN_WIDTH_FOR_MARGINS && styles.wide]}>
+    <View style={[styles.cards, needsWidening && styles.wide]}>
       <StreakStatistics streaks={streaks} />
-      <SurfaceCard style={width < NARROW_WINDOW_WIDTH && styles.fullWidth}>
+      <SurfaceCard style={isNarrow && styles.fullWidth}>
         <MonthPicker
           month={month}
           firstMonth={getMonth(firstRecordDate ?? today)}
@@ -58,5 +61,5 @@ const styles = StyleSheet.create({
   // Makes each day 48 dp wide in a 360 dp window.
   wide: { marginHorizontal: -SPACE.xs },
   // Gives each day the widest target that a narrower window allows.
-  fullWidth: { marginHorizontal: -SPACE.md, borderRadius: 0 },
+  fullWidth: { marginHorizontal: -SPACE.lg, borderRadius: 0 },
 });

@@ -70,7 +70,7 @@ export function FallbackSessionScreen({ session }: FallbackSessionScreenProps) {
         />
       }
     >
-      <AppText role="heading" variant="displaySmall">
+      <AppText role="heading" variant="displaySmall" tone="primary">
         {item.term}
       </AppText>
       <AppText variant="headlineMedium">{item.meaning}</AppText>

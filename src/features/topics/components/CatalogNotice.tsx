@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: SPACE.xs },
 });
