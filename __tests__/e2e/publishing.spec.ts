@@ -22,6 +22,8 @@ async function publishExtraRow(page: Page, version: number, row: string) {
     buffer: Buffer.from(`${csv}${row}\r\n`),
   });
   await page.getByRole("button", { name: "Check the file" }).click();
+  // The console asks for confirmation, because the other languages lack the row.
+  page.once("dialog", (dialog) => dialog.accept());
   await page.getByRole("button", { name: "Publish" }).click();
   await expect(
     page.getByRole("heading", { name: `Published as version ${version + 1}` }),
